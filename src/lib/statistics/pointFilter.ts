@@ -1,0 +1,20 @@
+import type { TrackPoint } from '@/utils/trackPoint';
+
+export const MAX_ACCURACY_M = 30;
+/** 5 s sampling, with tolerance for jitter. */
+const MIN_POINT_INTERVAL_MS = 4500;
+
+export function hasValidCoordinate({ lat, lon }: TrackPoint): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !(lat === 0 && lon === 0);
+}
+
+/** Whether `fix` becomes the next point of a session whose latest point is `lastPoint`. */
+export function shouldKeepFix(
+  fix: TrackPoint,
+  lastPoint: TrackPoint | null,
+  startedAtMs: number,
+): boolean {
+  const earliestTimeMs = lastPoint ? lastPoint.timestampMs + MIN_POINT_INTERVAL_MS : startedAtMs;
+  const isAccurate = fix.accuracyM === null || fix.accuracyM <= MAX_ACCURACY_M;
+  return fix.timestampMs >= earliestTimeMs && isAccurate && hasValidCoordinate(fix);
+}

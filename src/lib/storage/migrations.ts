@@ -1,0 +1,45 @@
+/** Append only: entry N takes the schema from `user_version` N to N + 1. */
+export const MIGRATIONS: readonly string[] = [
+  `
+  CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    owner_id TEXT,
+    sport TEXT NOT NULL,
+    title TEXT NOT NULL,
+    status TEXT NOT NULL,
+    was_live INTEGER NOT NULL,
+    started_at_ms INTEGER NOT NULL,
+    ended_at_ms INTEGER NOT NULL,
+    point_count INTEGER NOT NULL,
+    distance_m REAL NOT NULL,
+    moving_time_s REAL NOT NULL,
+    avg_speed_ms REAL NOT NULL,
+    max_speed_ms REAL NOT NULL,
+    max_alt_m REAL,
+    max_climb_ms REAL NOT NULL,
+    ascent_m REAL NOT NULL,
+    descent_m REAL NOT NULL,
+    thumbnail_polyline TEXT NOT NULL
+  );
+  CREATE INDEX sessions_by_start ON sessions (started_at_ms DESC);
+
+  CREATE TABLE track_points (
+    session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    timestamp_ms INTEGER NOT NULL,
+    lat REAL NOT NULL,
+    lon REAL NOT NULL,
+    alt_m REAL,
+    accuracy_m REAL,
+    speed_ms REAL,
+    PRIMARY KEY (session_id, timestamp_ms)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE pending_requests (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    owner_id TEXT NOT NULL,
+    resource TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    payload TEXT NOT NULL
+  )
+  `,
+];
