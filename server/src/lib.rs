@@ -1,0 +1,18 @@
+//! The Gustline API server. All state is in PostgreSQL and the object store.
+
+pub mod auth;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod extract;
+pub mod health;
+pub mod jobs;
+pub mod middleware;
+pub mod openapi;
+pub mod rate_limit;
+pub mod router;
+pub mod server;
+pub mod sport;
+pub mod state;
+pub mod users;
+pub mod validation;

@@ -1,0 +1,45 @@
+use std::io::IsTerminal;
+
+use clap::{Parser, Subcommand};
+use gustline_server::{config::Config, openapi, server};
+use tracing_subscriber::EnvFilter;
+
+// glibc's allocator keeps the 19 MiB buffer of every password hash resident.
+#[global_allocator]
+static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
+
+#[derive(Parser)]
+#[command(version, about)]
+struct Cli {
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Apply the migrations, then serve the API. Configured by environment variables.
+    Serve,
+    /// Print the OpenAPI document.
+    Openapi,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    let cli = Cli::parse();
+    init_logging();
+    match cli.command {
+        Command::Serve => server::serve(Config::from_env()?).await?,
+        Command::Openapi => println!("{}", openapi::build_document().to_pretty_json()?),
+    }
+    Ok(())
+}
+
+fn init_logging() {
+    let filter = EnvFilter::try_from_default_env()
+        .unwrap_or_else(|_| EnvFilter::new("warn,gustline_server=info"));
+    tracing_subscriber::fmt()
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr)
+        .with_ansi(std::io::stderr().is_terminal())
+        .init();
+}

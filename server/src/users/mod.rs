@@ -1,0 +1,15 @@
+//! The caller's account, and what others may know of a user.
+
+mod account;
+mod summary;
+
+use utoipa_axum::{router::OpenApiRouter, routes};
+
+pub use account::{User, fetch_user};
+pub use summary::{UserSummary, fetch_user_summaries};
+
+use crate::state::AppState;
+
+pub fn build_router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new().routes(routes!(account::get_me, account::update_me))
+}
