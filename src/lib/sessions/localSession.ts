@@ -1,6 +1,6 @@
 import type { Sport } from '@/api/generated';
 
-import type { SessionStatistics } from '../statistics/statisticsAccumulator';
+import { EMPTY_STATISTICS, type SessionStatistics } from '../statistics/statisticsAccumulator';
 
 export type SessionStatus = 'recording' | 'saved' | 'uploading' | 'uploaded' | 'failed';
 
@@ -15,6 +15,46 @@ export interface LocalSession extends SessionStatistics {
   wasLive: boolean;
   startedAtMs: number;
   endedAtMs: number;
+  /** The bounds before trimming. Both are null unless the session is trimmed. */
+  recordedStartedAtMs: number | null;
+  recordedEndedAtMs: number | null;
   /** Google's encoded polyline format, at most 100 points. */
   thumbnailPolyline: string;
+  /** Whether the server has acknowledged the session. Its photos may still be uploading. */
+  isOnServer: boolean;
+  /** Why the latest upload failed; null unless `status` is `failed`. */
+  uploadErrorCode: string | null;
+}
+
+type RequiredField = 'id' | 'ownerId' | 'sport' | 'title' | 'startedAtMs';
+
+/** The defaults describe a recording that has just started. */
+export function createLocalSession(
+  fields: Pick<LocalSession, RequiredField> & Partial<LocalSession>,
+): LocalSession {
+  return {
+    ...EMPTY_STATISTICS,
+    status: 'recording',
+    wasLive: false,
+    endedAtMs: fields.startedAtMs,
+    recordedStartedAtMs: null,
+    recordedEndedAtMs: null,
+    thumbnailPolyline: '',
+    isOnServer: false,
+    uploadErrorCode: null,
+    ...fields,
+  };
+}
+
+export function getDurationS(session: Pick<LocalSession, 'startedAtMs' | 'endedAtMs'>): number {
+  return (session.endedAtMs - session.startedAtMs) / 1000;
+}
+
+export function isTrimmed(session: LocalSession): boolean {
+  return session.recordedStartedAtMs !== null;
+}
+
+/** Once an upload has started, the server may hold the points, so they can no longer change. */
+export function canTrim(session: LocalSession): boolean {
+  return session.status === 'saved';
 }

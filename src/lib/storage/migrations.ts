@@ -10,6 +10,8 @@ export const MIGRATIONS: readonly string[] = [
     was_live INTEGER NOT NULL,
     started_at_ms INTEGER NOT NULL,
     ended_at_ms INTEGER NOT NULL,
+    recorded_started_at_ms INTEGER,
+    recorded_ended_at_ms INTEGER,
     point_count INTEGER NOT NULL,
     distance_m REAL NOT NULL,
     moving_time_s REAL NOT NULL,
@@ -19,7 +21,9 @@ export const MIGRATIONS: readonly string[] = [
     max_climb_ms REAL NOT NULL,
     ascent_m REAL NOT NULL,
     descent_m REAL NOT NULL,
-    thumbnail_polyline TEXT NOT NULL
+    thumbnail_polyline TEXT NOT NULL,
+    is_on_server INTEGER NOT NULL,
+    upload_error_code TEXT
   );
   CREATE INDEX sessions_by_start ON sessions (started_at_ms DESC);
 
@@ -32,6 +36,26 @@ export const MIGRATIONS: readonly string[] = [
     accuracy_m REAL,
     speed_ms REAL,
     PRIMARY KEY (session_id, timestamp_ms)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE photos (
+    id TEXT PRIMARY KEY,
+    session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
+    lat REAL,
+    lon REAL,
+    taken_at_ms INTEGER NOT NULL,
+    byte_count INTEGER NOT NULL,
+    has_file INTEGER NOT NULL,
+    upload_state TEXT NOT NULL,
+    upload_id TEXT,
+    bytes_sent INTEGER NOT NULL,
+    upload_error_code TEXT
+  );
+  CREATE INDEX photos_by_session ON photos (session_id, taken_at_ms);
+
+  CREATE TABLE deleted_sessions (
+    id TEXT PRIMARY KEY,
+    owner_id TEXT NOT NULL
   ) WITHOUT ROWID;
 
   CREATE TABLE pending_requests (
