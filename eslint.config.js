@@ -35,7 +35,11 @@ module.exports = defineConfig([
     files: ['*.config.js', 'dev/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
-  { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommended],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] },
+  },
   {
     files: ['index.ts', '{app,src,web}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,

@@ -1,0 +1,44 @@
+// Expo's own fetch needs a native module; without this, replies from a loopback server are empty.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+process.env.TZ = 'Europe/Paris';
+
+const UNTRANSPILED_PACKAGES = [
+  '(@)?react-native',
+  '(@)?expo',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@shopify/flash-list',
+  '@rapideditor',
+  'supercluster',
+  'kdbush',
+  'd3-',
+];
+
+function createProject(displayName, preset, testMatch) {
+  return {
+    displayName,
+    preset,
+    testMatch,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    setupFiles: ['<rootDir>/dev/testing/setupJest.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+const ADAPTER_TESTS = '**/src/device/adapters/**/*.test.ts?(x)';
+
+module.exports = {
+  // The first screen test of a run also compiles every route.
+  testTimeout: 120_000,
+  projects: [
+    createProject('app', 'jest-expo', ['**/*.test.ts?(x)', `!${ADAPTER_TESTS}`]),
+    createProject('ios', 'jest-expo/ios', [ADAPTER_TESTS]),
+    createProject('android', 'jest-expo/android', [ADAPTER_TESTS]),
+  ],
+};

@@ -1,0 +1,78 @@
+import type { AuthResponse } from '@/api/generated';
+
+import type { AppServices } from '../appServices';
+
+// Password hashing queues on a busy server, so these requests get longer than the default.
+const AUTHENTICATION_TIMEOUT_MS = 30_000;
+
+async function authenticate(services: AppServices, url: string, data: object): Promise<void> {
+  const request = { method: 'POST', url, data, timeout: AUTHENTICATION_TIMEOUT_MS };
+  const reply = await services.apiClient.sendRequest<AuthResponse>(request);
+  await services.settings.applyUser(reply.data.user);
+  await services.account.startSignedInState(reply.data);
+  services.runDetached(services.synchronize());
+}
+
+export function signIn(
+  services: AppServices,
+  credentials: { email: string; password: string },
+): Promise<void> {
+  return authenticate(services, '/auth/login', credentials);
+}
+
+/** The new account keeps the settings that were chosen as a guest. */
+export async function signUp(
+  services: AppServices,
+  details: { email: string; password: string; displayName: string },
+): Promise<void> {
+  const { units, speedInKnots, batteryWarnPct, theme, keepScreenOn } =
+    services.settings.state.get();
+  await authenticate(services, '/auth/signup', details);
+  await services.settings.update({ units, speedInKnots, batteryWarnPct, theme, keepScreenOn });
+}
+
+export async function requestPasswordReset(services: AppServices, email: string): Promise<void> {
+  await services.apiClient.sendRequest({
+    method: 'POST',
+    url: '/auth/password-reset',
+    data: { email },
+  });
+}
+
+export function confirmPasswordReset(
+  services: AppServices,
+  reset: { email: string; code: string; newPassword: string },
+): Promise<void> {
+  return authenticate(services, '/auth/password-reset/confirm', reset);
+}
+
+export async function changePassword(
+  services: AppServices,
+  passwords: { currentPassword: string; newPassword: string },
+): Promise<void> {
+  await services.account.sendRequestAsCurrentUser({
+    method: 'PUT',
+    url: '/me/password',
+    data: passwords,
+    timeout: AUTHENTICATION_TIMEOUT_MS,
+  });
+}
+
+export async function signOut(services: AppServices): Promise<void> {
+  await services.account.signOut();
+  await services.settings.clearAccountSettings();
+  services.runDetached(services.synchronize());
+}
+
+export async function deleteAccount(services: AppServices, password: string): Promise<void> {
+  const ownerId = services.account.getUserId();
+  if (ownerId === null) return;
+  await services.account.sendRequest(ownerId, {
+    method: 'DELETE',
+    url: '/me',
+    data: { password },
+    timeout: AUTHENTICATION_TIMEOUT_MS,
+  });
+  await services.requestQueue.cancelRequests(ownerId, null);
+  await signOut(services);
+}

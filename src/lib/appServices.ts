@@ -1,0 +1,77 @@
+import { ApiClient } from '@/api/apiClient';
+import { ApiError } from '@/api/apiError';
+import type { DeviceServices } from '@/device/deviceServices';
+import { ObservableValue } from '@/utils/observableValue';
+
+import { Account } from './account/account';
+import { RequestQueue } from './requests/requestQueue';
+import { DEFAULT_PREFERENCES } from './settings/preferences';
+import { SettingsService } from './settings/settingsService';
+import { Database } from './storage/database';
+import { StoredValue } from './storage/storedValue';
+
+export type AppServices = ReturnType<typeof createAppServices>;
+
+/** Wires the services together. None needs a React tree, so they also run in a headless launch. */
+export function createAppServices(device: DeviceServices) {
+  const database = new Database(() => device.openDatabase());
+  const apiClient = new ApiClient(device.apiUrl);
+  const account = new Account(device, apiClient);
+  const requestQueue = new RequestQueue(device, database, account);
+  const settings = new SettingsService(device.preferenceStorage, account, requestQueue);
+  const preferences = new StoredValue(device.preferenceStorage, 'preferences', DEFAULT_PREFERENCES);
+  const isOnline = new ObservableValue(true);
+  const isForeground = new ObservableValue(device.lifecycle.isForeground());
+
+  async function restoreState(): Promise<void> {
+    await Promise.all([account.state.load(), settings.state.load(), preferences.load()]);
+  }
+
+  let restoration: Promise<void> | null = null;
+
+  /** Loads the stored state once. After a failure the next call tries again. */
+  function ensureRestored(): Promise<void> {
+    restoration ??= restoreState().catch((error: unknown) => {
+      restoration = null;
+      throw error;
+    });
+    return restoration;
+  }
+
+  /** Runs work that nobody awaits. A failed request is expected and is retried by its owner. */
+  function runDetached(work: Promise<unknown>): void {
+    work.catch((error: unknown) => {
+      if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
+    });
+  }
+
+  /** Exchanges what is outstanding with the server: at launch, sign-in, reconnect and foreground. */
+  async function synchronize(): Promise<void> {
+    await ensureRestored();
+    runDetached(requestQueue.flushAll());
+    if (!isForeground.get()) return;
+    runDetached(account.synchronizeTokens());
+    runDetached(settings.refresh());
+  }
+
+  device.network.watchOnline((value) => isOnline.set(value));
+  device.lifecycle.watchForeground((value) => isForeground.set(value));
+  for (const condition of [isOnline, isForeground]) {
+    condition.subscribe((isMet) => isMet && runDetached(synchronize()));
+  }
+
+  return {
+    device,
+    database,
+    apiClient,
+    account,
+    requestQueue,
+    settings,
+    preferences,
+    isOnline,
+    isForeground,
+    ensureRestored,
+    runDetached,
+    synchronize,
+  };
+}
