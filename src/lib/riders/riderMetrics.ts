@@ -1,0 +1,61 @@
+import type { Sport } from '@/api/generated';
+import { METRICS } from '@/constants/metrics';
+import { SPORTS } from '@/constants/sports';
+import { formatMeasurement, type Measurement, type UnitPreferences } from '@/utils/units';
+
+// prettier-ignore
+const SPEED_FIRST = [
+  'speedMs', 'maxSpeedMs', 'distanceM',
+  'avgSpeedMs', 'altM', 'maxAltM',
+  'climbMs', 'maxClimbMs', 'ascentM', 'descentM',
+] as const;
+
+export type RiderMetric = (typeof SPEED_FIRST)[number];
+export type RiderValues = Record<RiderMetric, number | null>;
+
+// prettier-ignore
+const ALTITUDE_FIRST = [
+  'altM', 'climbMs', 'speedMs',
+  'maxAltM', 'maxClimbMs', 'maxSpeedMs',
+  'distanceM', 'ascentM', 'descentM', 'avgSpeedMs',
+] as const;
+
+// prettier-ignore
+const DISTANCE_FIRST = [
+  'distanceM', 'speedMs', 'altM',
+  'avgSpeedMs', 'maxSpeedMs', 'maxAltM',
+  'ascentM', 'descentM', 'climbMs', 'maxClimbMs',
+] as const;
+
+/** Every current and maximum value, the most telling for `sport` first. */
+export function listRiderMetrics(sport: Sport): readonly RiderMetric[] {
+  const { terrain } = SPORTS[sport];
+  if (terrain === 'air') return ALTITUDE_FIRST;
+  return terrain === 'foot' ? DISTANCE_FIRST : SPEED_FIRST;
+}
+
+export interface ComparisonRow {
+  metric: RiderMetric;
+  own: Measurement;
+  other: Measurement;
+  /** Null when a value is unknown or both read the same on screen. */
+  leader: 'own' | 'other' | null;
+}
+
+export function compareRiders(
+  sport: Sport,
+  ownValues: RiderValues,
+  otherValues: RiderValues,
+  preferences: UnitPreferences,
+): ComparisonRow[] {
+  return listRiderMetrics(sport).map((metric) => {
+    const ownValue = ownValues[metric];
+    const otherValue = otherValues[metric];
+    const own = formatMeasurement(METRICS[metric].quantity, ownValue, preferences);
+    const other = formatMeasurement(METRICS[metric].quantity, otherValue, preferences);
+    if (ownValue === null || otherValue === null || own.value === other.value) {
+      return { metric, own, other, leader: null };
+    }
+    return { metric, own, other, leader: ownValue > otherValue ? 'own' : 'other' };
+  });
+}
