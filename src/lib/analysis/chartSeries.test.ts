@@ -1,0 +1,65 @@
+import { generateFixes } from '../../../dev/scenarios/scenarios';
+import { createTrackFromLegs, repeatLeg, TRACK_START_MS } from '../../../dev/testing/trackFixtures';
+import { buildChartSeries, CHART_BUCKET_COUNT, findNearestIndex } from './chartSeries';
+import { buildTrackProfile } from './trackProfile';
+
+const chartLegs = (legs, metric) =>
+  buildChartSeries(buildTrackProfile(createTrackFromLegs(legs), 'kite'), metric);
+const listDrawnValues = (series) => series.stretches.flat().map(({ value }) => value);
+const CRUISE = repeatLeg(2000, { speedMs: 8 });
+
+test('keeps a single peak and a single trough when downsampling', () => {
+  const series = chartLegs(
+    [...CRUISE, { speedMs: 13 }, ...CRUISE, { speedMs: 3 }, ...CRUISE],
+    'speedMs',
+  );
+
+  expect(listDrawnValues(series)).toEqual(
+    expect.arrayContaining([expect.closeTo(13), expect.closeTo(3)]),
+  );
+});
+
+test('draws about two samples per bucket of a 10-hour session', () => {
+  const points = generateFixes('kite', { startTimeMs: TRACK_START_MS, durationS: 36_000 });
+  const series = buildChartSeries(buildTrackProfile(points, 'kite'), 'speedMs');
+
+  expect(listDrawnValues(series).length).toBeLessThanOrEqual(2 * CHART_BUCKET_COUNT + 4);
+});
+
+test("caps a speed spike at the session's maximum", () => {
+  const series = chartLegs(
+    [5, 5, 30, 5].map((speedMs) => ({ speedMs })),
+    'speedMs',
+  );
+
+  expect(series.maximum.value).toBeCloseTo(5);
+});
+
+test('leaves out an altitude spike', () => {
+  const legs = [2, 3, 4, 900, 4, 3, 2].map((altM) => ({ speedMs: 5, altM }));
+
+  expect(chartLegs(legs, 'altM').maximum.value).toBe(4);
+});
+
+test('breaks the line at a long gap', () => {
+  const run = repeatLeg(20, { speedMs: 8 });
+
+  expect(
+    chartLegs([...run, { speedMs: 1, durationS: 600 }, ...run], 'speedMs').stretches,
+  ).toHaveLength(2);
+});
+
+test('has no altitude chart for a track without altitudes', () => {
+  expect(chartLegs(CRUISE, 'altM')).toBeNull();
+});
+
+test.each([
+  [-60, 0],
+  [7, 1],
+  [8, 2],
+  [60, 3],
+])('finds the sample nearest to %d s after the start', (offsetS, expectedIndex) => {
+  const samples = createTrackFromLegs(repeatLeg(3, { speedMs: 5 })).map((point) => ({ point }));
+
+  expect(findNearestIndex(samples, TRACK_START_MS + offsetS * 1000)).toBe(expectedIndex);
+});

@@ -1,0 +1,44 @@
+import type { Sport } from '@/api/generated';
+import { fitRegion, type MapRegion } from '@/utils/geodesy';
+import type { TrackPoint } from '@/utils/trackPoint';
+
+import { findBestAverage, type AverageWindowId, type BestAverage } from './bestAverages';
+import { buildChartSeries, type ChartMetric, type ChartSeries } from './chartSeries';
+import { createColorScale, type ColorScale } from './colorScale';
+import { buildTrackLines, type TrackLine } from './trackLines';
+import { buildTrackProfile, removePositionSpikes, type TrackProfile } from './trackProfile';
+
+/** Everything that Session Detail derives from a track. It is independent of theme and units. */
+export interface SessionAnalysis {
+  profile: TrackProfile;
+  colorScale: ColorScale;
+  lines: TrackLine[];
+  /** The points that are drawn: all but position spikes. */
+  path: TrackPoint[];
+  region: MapRegion;
+  charts: Record<ChartMetric, ChartSeries | null>;
+  bestAverages: Record<AverageWindowId, BestAverage | null>;
+}
+
+export function analyseSession(points: readonly TrackPoint[], sport: Sport): SessionAnalysis {
+  const profile = buildTrackProfile(points, sport);
+  const colorScale = createColorScale(sport, profile.statistics);
+  const path = removePositionSpikes(profile.samples).map(({ point }) => point);
+  return {
+    profile,
+    colorScale,
+    lines: buildTrackLines(profile.samples, colorScale),
+    path,
+    region: fitRegion(path),
+    charts: {
+      speedMs: buildChartSeries(profile, 'speedMs'),
+      altM: buildChartSeries(profile, 'altM'),
+    },
+    bestAverages: {
+      tenSeconds: findBestAverage(profile, 'tenSeconds'),
+      fiveHundredMetres: findBestAverage(profile, 'fiveHundredMetres'),
+      nauticalMile: findBestAverage(profile, 'nauticalMile'),
+      hour: findBestAverage(profile, 'hour'),
+    },
+  };
+}
