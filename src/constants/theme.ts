@@ -97,6 +97,9 @@ export const textStyles = {
     letterSpacing: 0.9,
     textTransform: 'uppercase' as const,
   },
+  // Units are nested in a numeral and take its line height.
+  unit: { fontFamily: regular, fontSize: 13 },
+  unitLarge: { fontFamily: regular, fontSize: 22 },
   numeralTiny: createNumeralStyle(17, 20),
   numeralSmall: createNumeralStyle(24, 28),
   numeralMedium: createNumeralStyle(30, 34),

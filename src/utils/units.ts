@@ -9,14 +9,7 @@ export interface UnitPreferences {
 
 /** `range` is the distance to something: metres or feet when it is near. */
 export type Quantity =
-  | 'speed'
-  | 'distance'
-  | 'range'
-  | 'altitude'
-  | 'climb'
-  | 'signedClimb'
-  | 'duration'
-  | 'percentage';
+  'speed' | 'distance' | 'range' | 'altitude' | 'climb' | 'signedClimb' | 'duration' | 'percentage';
 
 export interface Measurement {
   value: string;

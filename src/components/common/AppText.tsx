@@ -1,0 +1,26 @@
+import { Text, type TextProps } from 'react-native';
+
+import { textStyles, type ColorRole, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+}
+
+// Numerals are large already, and labels share their narrow column.
+function getMaxFontScale(variant: TextVariant): number {
+  if (variant.startsWith('numeral')) return 1.15;
+  return variant === 'label' ? 1.3 : 2;
+}
+
+export function AppText({ variant = 'body', color = 'text', style, ...props }: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[textStyles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { StyleProp, TextStyle } from 'react-native';
+
+import type { ColorRole, TextVariant } from '@/constants/theme';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import { formatMeasurement, UNKNOWN_VALUE, type Quantity } from '@/utils/units';
+
+import { AppText } from './AppText';
+
+export type NumeralVariant = Extract<TextVariant, `numeral${string}`>;
+
+const LARGE_VARIANTS: NumeralVariant[] = ['numeralDisplay', 'numeralHero', 'numeralGiant'];
+
+interface MeasurementTextProps {
+  quantity: Quantity;
+  /** In SI units. */
+  value: number | null;
+  variant?: NumeralVariant;
+  color?: ColorRole;
+  isCompact?: boolean;
+  style?: StyleProp<TextStyle>;
+}
+
+/** A numeral with its small unit, in the user's units. */
+export function MeasurementText({
+  quantity,
+  value,
+  variant = 'numeralMedium',
+  color,
+  isCompact,
+  style,
+}: MeasurementTextProps) {
+  const measurement = formatMeasurement(quantity, value, useUnitPreferences(), { isCompact });
+  const hasUnit = measurement.unit !== '' && measurement.value !== UNKNOWN_VALUE;
+  return (
+    <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit style={style}>
+      {measurement.value}
+      {hasUnit && (
+        <AppText
+          variant={LARGE_VARIANTS.includes(variant) ? 'unitLarge' : 'unit'}
+          color="secondaryText"
+          maxFontSizeMultiplier={1.15}
+        >
+          {` ${measurement.unit}`}
+        </AppText>
+      )}
+    </AppText>
+  );
+}

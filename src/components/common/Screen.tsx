@@ -1,0 +1,92 @@
+import { useNavigation, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { Banner } from './Banner';
+import { IconButton } from './IconButton';
+import { SportChip } from './SportChip';
+
+interface ScreenProps {
+  title: string;
+  /** `menu` on the drawer's screens. */
+  navigation?: 'menu' | 'back';
+  /** Header buttons before the sport chip, such as `<RescueButton variant="plain" />`. */
+  actions?: ReactNode;
+  /** False on Track, which shows the recording itself. */
+  hasRecordingBar?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen past sign-in. It reserves the top inset; content keeps the bottom one. */
+export function Screen({ title, navigation = 'back', actions, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        {navigation === 'menu' ? <MenuButton /> : <BackButton />}
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {actions}
+        <SportChip />
+      </View>
+      <SignInAgainBanner />
+      {children}
+    </View>
+  );
+}
+
+function MenuButton() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="menu"
+      label="Menu"
+      variant="plain"
+      onPress={() => navigation.dispatch({ type: 'OPEN_DRAWER' })}
+    />
+  );
+}
+
+function SignInAgainBanner() {
+  const styles = useStyles();
+  const router = useRouter();
+  const isTokenRejected = useAppSelector((state) => state.services.account.isTokenRejected);
+  if (!isTokenRejected) return null;
+  return (
+    <Banner
+      icon="key-outline"
+      title="Signed out"
+      message="your sessions are safe on this phone"
+      action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
+      style={styles.banner}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  header: {
+    height: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  title: { flex: 1, marginHorizontal: spacing.xs },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,27 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A pressable area with the app's pressed and disabled looks. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
