@@ -34,39 +34,54 @@ export function simplifyPath(path: readonly Coordinate[], toleranceM: number): C
   return kept.map(({ coordinate }) => coordinate);
 }
 
-/** The colour of the block's mean value, or null when gaps make up most of its length. */
-function computeBlockColor(block: readonly TrackSample[], scale: ColorScale): string | null {
-  let gapLengthM = 0;
-  let recordedLengthM = 0;
-  let valueSumMs = 0;
-  let valueCount = 0;
-  for (const [index, { point, segment, climbMs }] of block.entries()) {
-    const previous = block[index - 1];
-    if (!previous) continue;
-    if (isContinuous(segment)) {
-      recordedLengthM += segment.lengthM;
-      valueSumMs += Math.min(
-        scale.maxMs,
-        scale.metric === 'speedMs' ? segment.speedMs : (climbMs ?? 0),
-      );
-      valueCount += 1;
-    } else {
-      gapLengthM += computeDistanceM(previous.point, point);
-    }
-  }
-  if (valueCount === 0 || gapLengthM > recordedLengthM) return null;
-  return getTrackColor((valueSumMs / valueCount - scale.minMs) / (scale.maxMs - scale.minMs));
+/** Sums over the track from its start, so that a block's sums are one subtraction. */
+interface RunningTotal {
+  recordedLengthM: number;
+  gapLengthM: number;
+  recordedSegmentCount: number;
+  /** Each recorded segment's position on the colour scale. */
+  fractionSum: number;
 }
 
-function findColorRuns(
+const ZERO_TOTAL: RunningTotal = {
+  recordedLengthM: 0,
+  gapLengthM: 0,
+  recordedSegmentCount: 0,
+  fractionSum: 0,
+};
+
+function computeRunningTotals(
   samples: readonly TrackSample[],
-  scale: ColorScale,
-  segmentsPerBlock: number,
-): ColorRun[] {
+  { metric, minMs, maxMs }: ColorScale,
+): RunningTotal[] {
+  const total = { ...ZERO_TOTAL };
+  return samples.map(({ point, segment, climbMs }, index) => {
+    const previous = samples[index - 1];
+    if (isContinuous(segment)) {
+      const valueMs = metric === 'speedMs' ? segment.speedMs : (climbMs ?? 0);
+      total.fractionSum += (Math.min(valueMs, maxMs) - minMs) / (maxMs - minMs);
+      total.recordedSegmentCount += 1;
+      total.recordedLengthM += segment.lengthM;
+    } else if (previous) {
+      total.gapLengthM += computeDistanceM(previous.point, point);
+    }
+    return { ...total };
+  });
+}
+
+/** The colour of the block's mean value, or null when gaps make up most of its length. */
+function computeBlockColor(start = ZERO_TOTAL, end = ZERO_TOTAL): string | null {
+  const segmentCount = end.recordedSegmentCount - start.recordedSegmentCount;
+  const isGap = end.gapLengthM - start.gapLengthM > end.recordedLengthM - start.recordedLengthM;
+  if (segmentCount === 0 || isGap) return null;
+  return getTrackColor((end.fractionSum - start.fractionSum) / segmentCount);
+}
+
+function findColorRuns(totals: readonly RunningTotal[], segmentsPerBlock: number): ColorRun[] {
   const runs: ColorRun[] = [];
-  for (let startIndex = 0; startIndex < samples.length - 1; startIndex += segmentsPerBlock) {
-    const endIndex = Math.min(samples.length - 1, startIndex + segmentsPerBlock);
-    const color = computeBlockColor(samples.slice(startIndex, endIndex + 1), scale);
+  for (let startIndex = 0; startIndex < totals.length - 1; startIndex += segmentsPerBlock) {
+    const endIndex = Math.min(totals.length - 1, startIndex + segmentsPerBlock);
+    const color = computeBlockColor(totals[startIndex], totals[endIndex]);
     const lastRun = runs.at(-1);
     if (lastRun?.color === color) lastRun.endIndex = endIndex;
     else runs.push({ startIndex, endIndex, color });
@@ -81,11 +96,12 @@ export function buildTrackLines(
   maxLineCount = DEFAULT_MAX_LINE_COUNT,
 ): TrackLine[] {
   const samples = removePositionSpikes(allSamples);
+  const totals = computeRunningTotals(samples, scale);
   let segmentsPerBlock = 1;
-  let runs = findColorRuns(samples, scale, segmentsPerBlock);
+  let runs = findColorRuns(totals, segmentsPerBlock);
   while (runs.length > maxLineCount) {
     segmentsPerBlock = Math.ceil(segmentsPerBlock * BLOCK_GROWTH_FACTOR);
-    runs = findColorRuns(samples, scale, segmentsPerBlock);
+    runs = findColorRuns(totals, segmentsPerBlock);
   }
   return runs.map(({ startIndex, endIndex, color }) => {
     const path = samples.slice(startIndex, endIndex + 1).map(({ point }) => point);

@@ -1,0 +1,31 @@
+import type { Discipline, Sport } from '@/api/generated';
+import { DISCIPLINE_IDS, DISCIPLINES } from '@/constants/disciplines';
+
+import { getDurationS, type LocalSession } from '../sessions/localSession';
+
+export interface PersonalBest {
+  discipline: Discipline;
+  /** In SI units. */
+  value: number;
+  session: LocalSession;
+}
+
+/** The best session of `sport` in each discipline that has a value above 0. */
+export function findPersonalBests(sessions: readonly LocalSession[], sport: Sport): PersonalBest[] {
+  // As on the high scores, the earlier session wins a tie and a very short one does not count.
+  const candidates = sessions
+    .filter(
+      (session) =>
+        session.sport === sport && getDurationS(session) >= 60 && session.pointCount >= 3,
+    )
+    .sort((first, second) => first.startedAtMs - second.startedAtMs);
+
+  return DISCIPLINE_IDS.flatMap((discipline) => {
+    let best: PersonalBest | null = null;
+    for (const session of candidates) {
+      const value: number = session[DISCIPLINES[discipline].metric] ?? 0;
+      if (value > (best?.value ?? 0)) best = { discipline, value, session };
+    }
+    return best ?? [];
+  });
+}
