@@ -2,7 +2,7 @@
 
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::{auth, state::AppState};
+use crate::{auth, live, state::AppState};
 
 // Cron expressions with six fields, seconds first.
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -10,6 +10,12 @@ const EVERY_HOUR: &str = "30 0 * * * *";
 
 pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
     let jobs = [
+        create_job(
+            "delete_expired_live_data",
+            EVERY_MINUTE,
+            state,
+            |state| async move { live::delete_expired_live_data(&state.pool).await },
+        )?,
         create_job(
             "prune_rate_limits",
             EVERY_MINUTE,

@@ -10,14 +10,14 @@ use utoipa::{
     },
 };
 
-use crate::{error::ErrorBody, router};
+use crate::{error::ErrorBody, live, router};
 
 /// `components` lists the schemas that no request or response body refers to.
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Gustline API"),
     security(("bearer" = [])),
-    components(schemas(ErrorBody, crate::sport::Sport))
+    components(schemas(ErrorBody, live::LiveScope, live::LiveSort))
 )]
 struct BaseDocument;
 

@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::{
     auth,
     error::{ApiError, ErrorCode},
-    health, middleware,
+    follow_page, follows, health, live, middleware,
     state::AppState,
     users,
 };
@@ -30,7 +30,10 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
     ));
     OpenApiRouter::new()
         .merge(auth::build_router())
+        .merge(follow_page::build_router())
+        .merge(follows::build_router())
         .merge(health::build_router())
+        .merge(live::build_router())
         .merge(users::build_router())
         .layer(from_fn_with_state(
             REQUEST_TIMEOUT,
@@ -41,6 +44,7 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
 
 pub fn build_router(state: AppState) -> Router {
     let mut router = Router::from(build_api_router())
+        .merge(follow_page::build_file_router(&state.config))
         .fallback(async || ApiError::not_found("route"))
         .method_not_allowed_fallback(async || {
             ApiError::new(

@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use crate::{
     auth::{password::PasswordHasher, token::TokenCodec},
     config::Config,
+    live::{PositionWriter, SnapshotCache},
     rate_limit::RateLimits,
 };
 
@@ -17,7 +18,9 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub config: Config,
     pub pool: PgPool,
+    pub live_snapshot: SnapshotCache,
     pub password_hasher: PasswordHasher,
+    pub position_writer: PositionWriter,
     pub rate_limits: RateLimits,
     pub token_codec: TokenCodec,
 }
@@ -25,7 +28,9 @@ pub struct Services {
 impl AppState {
     pub fn new(config: Config, pool: PgPool) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(Services {
+            live_snapshot: SnapshotCache::default(),
             password_hasher: PasswordHasher::default(),
+            position_writer: PositionWriter::spawn(pool.clone()),
             rate_limits: RateLimits::new(&config),
             token_codec: TokenCodec::new(&config.jwt_secret)?,
             config,

@@ -12,6 +12,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     extract::JsonBody,
+    live,
     rate_limit::AuthRateLimit,
     state::AppState,
     users::{self, User},
@@ -181,7 +182,8 @@ async fn build_auth_response(
 #[utoipa::path(post, path = "/auth/logout", tag = "auth",
     responses((status = NO_CONTENT, description = "The token is revoked")))]
 async fn log_out(State(state): State<AppState>, user: AuthenticatedUser) -> ApiResult<StatusCode> {
-    let mut transaction = state.pool.begin().await?;
+    let mut transaction = users::begin_with_user_locks(&state.pool, &[user.id]).await?;
+    live::end_sessions_of_token(&mut transaction, user.id, Some(user.token_id)).await?;
     token::revoke_token(&mut *transaction, user.token_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)

@@ -1,11 +1,13 @@
 //! The caller's account, and what others may know of a user.
 
 mod account;
+mod lock;
 mod summary;
 
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use account::{User, fetch_user};
+pub use lock::begin_with_user_locks;
 pub use summary::{UserSummary, fetch_user_summaries};
 
 use crate::state::AppState;

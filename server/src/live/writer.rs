@@ -1,0 +1,128 @@
+//! Writes the positions of running live sessions in batches, with one commit per batch.
+
+use std::{
+    collections::{BTreeMap, HashSet},
+    sync::Arc,
+    time::Duration,
+};
+
+use sqlx::{PgExecutor, PgPool};
+use tokio::{
+    sync::{mpsc, oneshot},
+    time::{Instant, sleep_until},
+};
+use uuid::Uuid;
+
+use super::update::PositionUpdate;
+use crate::{
+    error::{ApiError, ApiResult},
+    sport::Sport,
+};
+
+const MAX_BATCH_SIZE: usize = 256;
+/// Lets a batch fill under moderate load. A position that finds the writer idle does not wait.
+const MIN_BATCH_INTERVAL: Duration = Duration::from_millis(4);
+const QUEUE_CAPACITY: usize = 4 * MAX_BATCH_SIZE;
+
+struct QueuedUpdate {
+    update: Arc<PositionUpdate>,
+    reply: oneshot::Sender<bool>,
+}
+
+pub struct PositionWriter {
+    queue: mpsc::Sender<QueuedUpdate>,
+}
+
+impl PositionWriter {
+    /// Starts the writer's task, which ends when the writer is dropped.
+    pub fn spawn(pool: PgPool) -> Self {
+        let (queue, receiver) = mpsc::channel(QUEUE_CAPACITY);
+        tokio::spawn(process_queue(pool, receiver));
+        Self { queue }
+    }
+
+    /// Returns true after the commit, or false if the batch skipped the update.
+    pub(super) async fn write_position(&self, update: Arc<PositionUpdate>) -> ApiResult<bool> {
+        let (reply, result) = oneshot::channel();
+        let queued = QueuedUpdate { update, reply };
+        self.queue
+            .send(queued)
+            .await
+            .map_err(|_| anyhow::anyhow!("the position writer stopped"))?;
+        result.await.map_err(|_| ApiError::database_unavailable())
+    }
+}
+
+async fn process_queue(pool: PgPool, mut queue: mpsc::Receiver<QueuedUpdate>) {
+    let mut batch = Vec::with_capacity(MAX_BATCH_SIZE);
+    while queue.recv_many(&mut batch, MAX_BATCH_SIZE).await > 0 {
+        let next_batch_at = Instant::now() + MIN_BATCH_INTERVAL;
+        match write_first_update_per_user(&pool, &batch).await {
+            Ok(mut written_user_ids) => {
+                for QueuedUpdate { update, reply } in batch.drain(..) {
+                    // Sending fails only when the client has disconnected.
+                    let _ = reply.send(written_user_ids.remove(&update.user_id));
+                }
+            }
+            Err(error) => {
+                tracing::error!(%error, batch_size = batch.len(), "cannot write live positions");
+                batch.clear();
+            }
+        }
+        if queue.len() < MAX_BATCH_SIZE {
+            sleep_until(next_batch_at).await;
+        }
+    }
+}
+
+async fn write_first_update_per_user(
+    pool: &PgPool,
+    batch: &[QueuedUpdate],
+) -> sqlx::Result<HashSet<Uuid>> {
+    let mut updates = BTreeMap::new();
+    for QueuedUpdate { update, .. } in batch {
+        updates.entry(update.user_id).or_insert(update.as_ref());
+    }
+    let updates: Vec<_> = updates.into_values().collect();
+    Ok(write_positions(pool, &updates).await?.into_iter().collect())
+}
+
+/// Moves each rider and appends to their track. Takes at most one update per user, and returns
+/// the users that it wrote.
+///
+/// Skips an update unless its token is valid and it advances the user's running session. Skips a
+/// row that another transaction has locked too, so that one rider never delays the others.
+pub(super) async fn write_positions(
+    executor: impl PgExecutor<'_>,
+    updates: &[&PositionUpdate],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_file_scalar!(
+        "src/live/write_positions.sql",
+        &collect_column(updates, |update| update.user_id),
+        &collect_column(updates, |update| update.token_id),
+        &collect_column(updates, |update| update.updated_at),
+        &collect_column(updates, |update| update.values.session_id),
+        &collect_column(updates, |update| update.values.sequence_number),
+        collect_column(updates, |update| update.values.sport) as Vec<Sport>,
+        &collect_column(updates, |update| update.values.lat),
+        &collect_column(updates, |update| update.values.lon),
+        collect_column(updates, |update| update.values.accuracy_m) as Vec<Option<f64>>,
+        collect_column(updates, |update| update.values.alt_m) as Vec<Option<f64>>,
+        collect_column(updates, |update| update.values.speed_ms) as Vec<Option<f64>>,
+        collect_column(updates, |update| update.values.climb_ms) as Vec<Option<f64>>,
+        &collect_column(updates, |update| update.values.avg_speed_ms),
+        &collect_column(updates, |update| update.values.distance_m),
+        &collect_column(updates, |update| update.values.ascent_m),
+        &collect_column(updates, |update| update.values.descent_m),
+        &collect_column(updates, |update| update.values.max_speed_ms),
+        collect_column(updates, |update| update.values.max_alt_m) as Vec<Option<f64>>,
+        &collect_column(updates, |update| update.values.max_climb_ms),
+        collect_column(updates, |update| update.values.battery_pct) as Vec<Option<f64>>,
+    )
+    .fetch_all(executor)
+    .await
+}
+
+fn collect_column<T>(updates: &[&PositionUpdate], get_value: fn(&PositionUpdate) -> T) -> Vec<T> {
+    updates.iter().map(|update| get_value(update)).collect()
+}
