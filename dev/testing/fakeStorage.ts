@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm.js';
+export { createSqlConnection } from '../device/sqlConnection';
 
 export class FakeKeyValueStorage {
   items = new Map();
@@ -58,25 +58,4 @@ export class FakeFileService {
     if (!this.contents.has(uri)) throw new Error(`No file at uri=${uri}`);
     return this.contents.get(uri);
   }
-}
-
-let sqlModule;
-
-/** Real SQLite, in memory. */
-export async function createSqlConnection() {
-  sqlModule ??= initSqlJs();
-  const database = new (await sqlModule).Database();
-  return {
-    async execAsync(sql) {
-      database.exec(sql);
-    },
-    async runAsync(sql, parameters) {
-      database.run(sql, parameters);
-    },
-    async getAllAsync(sql, parameters) {
-      const rows = [];
-      database.each(sql, parameters, (row) => rows.push(row));
-      return rows;
-    },
-  };
 }

@@ -4,7 +4,9 @@ import type { DeviceServices } from '@/device/deviceServices';
 import { ObservableValue } from '@/utils/observableValue';
 
 import { Account } from './account/account';
+import { createTrackingServices } from './recording/trackingServices';
 import { RequestQueue } from './requests/requestQueue';
+import { deleteSession } from './sessions/sessionRepository';
 import { DEFAULT_PREFERENCES } from './settings/preferences';
 import { SettingsService } from './settings/settingsService';
 import { Database } from './storage/database';
@@ -22,9 +24,22 @@ export function createAppServices(device: DeviceServices) {
   const preferences = new StoredValue(device.preferenceStorage, 'preferences', DEFAULT_PREFERENCES);
   const isOnline = new ObservableValue(true);
   const isForeground = new ObservableValue(device.lifecycle.isForeground());
+  const { restoreTracking, resumeTracking, sendLiveUpdates, ...tracking } = createTrackingServices({
+    device,
+    database,
+    account,
+    requestQueue,
+    settings,
+    preferences,
+    isOnline,
+    ensureRestored,
+    reportFailure,
+    deleteSession: (sessionId) => deleteSession(database, sessionId),
+  });
 
   async function restoreState(): Promise<void> {
     await Promise.all([account.state.load(), settings.state.load(), preferences.load()]);
+    await restoreTracking();
   }
 
   let restoration: Promise<void> | null = null;
@@ -38,18 +53,23 @@ export function createAppServices(device: DeviceServices) {
     return restoration;
   }
 
-  /** Runs work that nobody awaits. A failed request is expected and is retried by its owner. */
+  /** A failed request is expected and is retried by its owner, so it is not reported. */
+  function reportFailure(error: unknown): void {
+    if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
+  }
+
+  /** Runs work that nobody awaits. */
   function runDetached(work: Promise<unknown>): void {
-    work.catch((error: unknown) => {
-      if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
-    });
+    work.catch(reportFailure);
   }
 
   /** Exchanges what is outstanding with the server: at launch, sign-in, reconnect and foreground. */
   async function synchronize(): Promise<void> {
     await ensureRestored();
     runDetached(requestQueue.flushAll());
+    runDetached(sendLiveUpdates());
     if (!isForeground.get()) return;
+    runDetached(resumeTracking());
     runDetached(account.synchronizeTokens());
     runDetached(settings.refresh());
   }
@@ -70,7 +90,9 @@ export function createAppServices(device: DeviceServices) {
     preferences,
     isOnline,
     isForeground,
+    ...tracking,
     ensureRestored,
+    reportFailure,
     runDetached,
     synchronize,
   };

@@ -10,6 +10,13 @@ function getMirroredValues(services: AppServices) {
     preferences: services.preferences,
     isOnline: services.isOnline,
     isForeground: services.isForeground,
+    recording: services.recorder.state,
+    live: services.livePublisher.state,
+    liveConnection: services.livePublisher.connection,
+    locationAccess: services.locationMonitor.access,
+    ownFix: services.locationMonitor.latestFix,
+    batteryLevelPct: services.batteryMonitor.levelPct,
+    batteryToast: services.batteryMonitor.pendingToast,
     pendingRequests: services.requestQueue.pending,
   };
 }

@@ -18,3 +18,18 @@ export function shouldKeepFix(
   const isAccurate = fix.accuracyM === null || fix.accuracyM <= MAX_ACCURACY_M;
   return fix.timestampMs >= earliestTimeMs && isAccurate && hasValidCoordinate(fix);
 }
+
+/** The fixes of a batch, in any order, that become the session's next points. */
+export function selectPoints(
+  fixes: readonly TrackPoint[],
+  lastPoint: TrackPoint | null,
+  startedAtMs: number,
+): TrackPoint[] {
+  const points: TrackPoint[] = [];
+  for (const fix of [...fixes].sort((a, b) => a.timestampMs - b.timestampMs)) {
+    if (!shouldKeepFix(fix, points.at(-1) ?? lastPoint, startedAtMs)) continue;
+    const { timestampMs, lat, lon, altM, accuracyM, speedMs } = fix;
+    points.push({ timestampMs, lat, lon, altM, accuracyM, speedMs });
+  }
+  return points;
+}

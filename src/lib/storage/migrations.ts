@@ -58,6 +58,11 @@ export const MIGRATIONS: readonly string[] = [
     owner_id TEXT NOT NULL
   ) WITHOUT ROWID;
 
+  CREATE TABLE live_session (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    state TEXT NOT NULL
+  );
+
   CREATE TABLE pending_requests (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     owner_id TEXT NOT NULL,

@@ -1,0 +1,30 @@
+import type { TrackPoint } from '@/utils/trackPoint';
+
+import type { LocalSession } from '../sessions/localSession';
+import type { CurrentValues, SessionStatistics } from '../statistics/statisticsAccumulator';
+import type { DisplayTrack } from './displayTrack';
+
+/** The running session, as screens and the live publisher see it. */
+export interface Recording {
+  session: Pick<LocalSession, 'id' | 'sport' | 'startedAtMs'>;
+  statistics: SessionStatistics;
+  /** As of `lastPoint`. Screens use `getFreshValues`. */
+  currentValues: CurrentValues;
+  lastPoint: TrackPoint | null;
+  track: DisplayTrack;
+  /** Found stale at launch. Nothing is recorded or published until the user continues it. */
+  isInterrupted: boolean;
+  /** A write failed, as on a full disk. The newest points exist only in memory. */
+  hasUnsavedPoints: boolean;
+}
+
+/** After this long without a point, the current speed and climb are unknown. */
+export const CURRENT_VALUE_LIFETIME_MS = 15_000;
+
+export function getLastActivityMs({ lastPoint, session }: Recording): number {
+  return lastPoint?.timestampMs ?? session.startedAtMs;
+}
+
+export function getFreshValues({ currentValues }: Recording, isStale: boolean): CurrentValues {
+  return isStale ? { ...currentValues, speedMs: null, climbMs: null } : currentValues;
+}

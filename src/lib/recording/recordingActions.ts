@@ -1,0 +1,22 @@
+import type { AppServices } from '../appServices';
+
+export async function startRecording(services: AppServices): Promise<void> {
+  await services.ensureRestored();
+  const { sport } = services.preferences.get();
+  await services.recorder.startRecording(sport, services.account.getUserId());
+}
+
+// Live ends before the session does: a process that dies in between is left recording privately,
+// and never with a published position that nothing would remove.
+
+/** Returns the saved session's ID, or null if nothing was recording. */
+export async function saveRecording(services: AppServices): Promise<string | null> {
+  await services.livePublisher.disableLive().catch(services.reportFailure);
+  await services.recorder.changeSport(services.preferences.get().sport);
+  return services.recorder.saveRecording();
+}
+
+export async function discardRecording(services: AppServices): Promise<void> {
+  await services.livePublisher.disableLive().catch(services.reportFailure);
+  await services.recorder.discardRecording();
+}
