@@ -7,10 +7,15 @@ import { Account } from './account/account';
 import { createTrackingServices } from './recording/trackingServices';
 import { RequestQueue } from './requests/requestQueue';
 import { deleteSession } from './sessions/sessionRepository';
+import { PhotoStore } from './photos/photoStore';
+import { RequestQueue } from './requests/requestQueue';
+import { SessionDownloader } from './sessions/sessionDownloader';
+import { SessionLibrary } from './sessions/sessionLibrary';
 import { DEFAULT_PREFERENCES } from './settings/preferences';
 import { SettingsService } from './settings/settingsService';
 import { Database } from './storage/database';
 import { StoredValue } from './storage/storedValue';
+import { SessionUploader } from './upload/sessionUploader';
 
 export type AppServices = ReturnType<typeof createAppServices>;
 
@@ -36,6 +41,11 @@ export function createAppServices(device: DeviceServices) {
     reportFailure,
     deleteSession: (sessionId) => deleteSession(database, sessionId),
   });
+  const sessionContext = { device, database, account, requestQueue, isOnline };
+  const sessionLibrary = new SessionLibrary(sessionContext);
+  const sessionUploader = new SessionUploader(sessionContext, sessionLibrary);
+  const sessionDownloader = new SessionDownloader(sessionContext, sessionLibrary);
+  const photoStore = new PhotoStore(sessionContext, sessionLibrary);
 
   async function restoreState(): Promise<void> {
     await Promise.all([account.state.load(), settings.state.load(), preferences.load()]);
@@ -72,6 +82,8 @@ export function createAppServices(device: DeviceServices) {
     runDetached(resumeTracking());
     runDetached(account.synchronizeTokens());
     runDetached(settings.refresh());
+    runDetached(sessionDownloader.refreshSessions());
+    runDetached(sessionLibrary.deleteOrphanedPhotoFiles());
   }
 
   device.network.watchOnline((value) => isOnline.set(value));
@@ -91,6 +103,10 @@ export function createAppServices(device: DeviceServices) {
     isOnline,
     isForeground,
     ...tracking,
+    sessionLibrary,
+    sessionUploader,
+    sessionDownloader,
+    photoStore,
     ensureRestored,
     reportFailure,
     runDetached,

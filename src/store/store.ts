@@ -6,6 +6,7 @@ import type { AppServices } from '@/lib/appServices';
 
 import { localApi } from './localApi';
 import { createServiceReducer, mirrorServices } from './serviceState';
+import { invalidateOnSessionChange } from './sessionApi';
 import { toastSlice } from './toastSlice';
 
 export function createAppStore(services: AppServices) {
@@ -26,6 +27,7 @@ export function createAppStore(services: AppServices) {
   });
 
   mirrorServices(services, store.dispatch);
+  invalidateOnSessionChange(services, store.dispatch);
   setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
     services.isOnline.subscribe((isOnline) => dispatch(isOnline ? onOnline() : onOffline())),
   );

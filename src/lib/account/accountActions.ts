@@ -1,6 +1,7 @@
 import type { AuthResponse } from '@/api/generated';
 
 import type { AppServices } from '../appServices';
+import { countUnsentSessions } from '../sessions/sessionRepository';
 
 // Password hashing queues on a busy server, so these requests get longer than the default.
 const AUTHENTICATION_TIMEOUT_MS = 30_000;
@@ -9,6 +10,8 @@ async function authenticate(services: AppServices, url: string, data: object): P
   const request = { method: 'POST', url, data, timeout: AUTHENTICATION_TIMEOUT_MS };
   const reply = await services.apiClient.sendRequest<AuthResponse>(request);
   await services.settings.applyUser(reply.data.user);
+  const guestSessionCount = await countUnsentSessions(services.database, null);
+  await services.preferences.update({ isAdoptionOfferPending: guestSessionCount > 0 });
   await services.account.startSignedInState(reply.data);
   services.runDetached(services.synchronize());
 }
@@ -74,5 +77,6 @@ export async function deleteAccount(services: AppServices, password: string): Pr
     timeout: AUTHENTICATION_TIMEOUT_MS,
   });
   await services.requestQueue.cancelRequests(ownerId, null);
+  await services.sessionLibrary.deleteOwnerData(ownerId);
   await signOut(services);
 }

@@ -94,6 +94,13 @@ export class RequestQueue {
     void this.sendPending(() => false);
   }
 
+  async listPendingResources(ownerId: string, executor: SqlExecutor): Promise<Set<string>> {
+    const requests = await executor.getAll<StoredRequest>(`${SELECT_REQUESTS} WHERE owner_id = ?`, [
+      ownerId,
+    ]);
+    return new Set(requests.map(({ resource }) => resource));
+  }
+
   /** Resolves when each resource has been sent or has failed. Never rejects. */
   flushAll(): Promise<void> {
     return this.sendPending(() => true);

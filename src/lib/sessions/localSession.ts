@@ -1,6 +1,7 @@
 import type { Sport } from '@/api/generated';
 
 import { EMPTY_STATISTICS, type SessionStatistics } from '../statistics/statisticsAccumulator';
+import type { UploadErrorCode } from '../upload/uploadAttempts';
 
 export type SessionStatus = 'recording' | 'saved' | 'uploading' | 'uploaded' | 'failed';
 
@@ -22,8 +23,10 @@ export interface LocalSession extends SessionStatistics {
   thumbnailPolyline: string;
   /** Whether the server has acknowledged the session. Its photos may still be uploading. */
   isOnServer: boolean;
+  /** The server has points or photos that this phone has not fetched. */
+  needsDownload: boolean;
   /** Why the latest upload failed; null unless `status` is `failed`. */
-  uploadErrorCode: string | null;
+  uploadErrorCode: UploadErrorCode | null;
 }
 
 type RequiredField = 'id' | 'ownerId' | 'sport' | 'title' | 'startedAtMs';
@@ -41,6 +44,7 @@ export function createLocalSession(
     recordedEndedAtMs: null,
     thumbnailPolyline: '',
     isOnServer: false,
+    needsDownload: false,
     uploadErrorCode: null,
     ...fields,
   };

@@ -26,11 +26,12 @@ const SESSIONS = new TableMapping<LocalSession>('sessions', {
   descentM: 'descent_m',
   thumbnailPolyline: 'thumbnail_polyline',
   isOnServer: 'is_on_server',
+  needsDownload: 'needs_download',
   uploadErrorCode: 'upload_error_code',
 });
 
 /** Finished sessions of one user (the parameter, null for a guest) and those with no owner. */
-export const IS_VISIBLE_SQL = "status != 'recording' AND (owner_id IS NULL OR owner_id = ?)";
+const IS_VISIBLE_SQL = "status != 'recording' AND (owner_id IS NULL OR owner_id = ?)";
 
 async function selectSessions(
   executor: SqlExecutor,
@@ -45,6 +46,7 @@ async function selectSessions(
     ...row,
     wasLive: Boolean(row.wasLive),
     isOnServer: Boolean(row.isOnServer),
+    needsDownload: Boolean(row.needsDownload),
   }));
 }
 
@@ -60,7 +62,7 @@ export function updateSession(
   return SESSIONS.updateRow(executor, id, changes);
 }
 
-/** Cascades to points and photo rows. `SessionLibrary.deleteSession` also removes the files. */
+/** Cascades to points and photo rows; `deleteOrphanedPhotoFiles` then removes the files. */
 export function deleteSession(executor: SqlExecutor, id: string): Promise<void> {
   return executor.run('DELETE FROM sessions WHERE id = ?', [id]);
 }
@@ -87,9 +89,59 @@ export function listVisibleSessions(
   ]);
 }
 
-export function listOwnedSessions(
+/** Null also for a recording in progress and for another account's session. */
+export async function getVisibleSession(
+  executor: SqlExecutor,
+  userId: string | null,
+  id: string,
+): Promise<LocalSession | null> {
+  const clauses = `WHERE ${IS_VISIBLE_SQL} AND id = ?`;
+  const [session] = await selectSessions(executor, clauses, [userId, id]);
+  return session ?? null;
+}
+
+export interface SessionTotals {
+  sessionCount: number;
+  distanceM: number;
+  durationS: number;
+}
+
+/** Totals of the visible sessions that started in [`fromMs`, `untilMs`). */
+export async function sumVisibleSessions(
+  executor: SqlExecutor,
+  userId: string | null,
+  fromMs: number,
+  untilMs: number,
+): Promise<SessionTotals> {
+  const [totals] = await executor.getAll<SessionTotals>(
+    `SELECT count(*) AS sessionCount, total(distance_m) AS distanceM,
+       total(ended_at_ms - started_at_ms) / 1000 AS durationS
+     FROM sessions WHERE ${IS_VISIBLE_SQL} AND started_at_ms >= ? AND started_at_ms < ?`,
+    [userId, fromMs, untilMs],
+  );
+  return totals ?? { sessionCount: 0, distanceM: 0, durationS: 0 };
+}
+
+/** Finished sessions of `ownerId` (null: of no owner) that are not completely on the server. */
+export async function countUnsentSessions(
   executor: SqlExecutor,
   ownerId: string | null,
-): Promise<LocalSession[]> {
-  return selectSessions(executor, 'WHERE owner_id IS ?', [ownerId]);
+): Promise<number> {
+  const [row] = await executor.getAll<{ sessionCount: number }>(
+    `SELECT count(*) AS sessionCount FROM sessions
+     WHERE owner_id IS ? AND status NOT IN ('recording', 'uploaded')`,
+    [ownerId],
+  );
+  return row?.sessionCount ?? 0;
+}
+
+export function assignGuestSessions(executor: SqlExecutor, ownerId: string): Promise<void> {
+  return executor.run(
+    "UPDATE sessions SET owner_id = ? WHERE owner_id IS NULL AND status != 'recording'",
+    [ownerId],
+  );
+}
+
+export function deleteOwnedSessions(executor: SqlExecutor, ownerId: string): Promise<void> {
+  return executor.run('DELETE FROM sessions WHERE owner_id = ?', [ownerId]);
 }

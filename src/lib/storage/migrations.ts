@@ -23,6 +23,7 @@ export const MIGRATIONS: readonly string[] = [
     descent_m REAL NOT NULL,
     thumbnail_polyline TEXT NOT NULL,
     is_on_server INTEGER NOT NULL,
+    needs_download INTEGER NOT NULL,
     upload_error_code TEXT
   );
   CREATE INDEX sessions_by_start ON sessions (started_at_ms DESC);
@@ -53,7 +54,12 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX photos_by_session ON photos (session_id, taken_at_ms);
 
-  CREATE TABLE deleted_sessions (
+  CREATE TABLE orphaned_photo_files (photo_id TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TRIGGER record_orphaned_photo_file AFTER DELETE ON photos BEGIN
+    INSERT OR IGNORE INTO orphaned_photo_files VALUES (old.id);
+  END;
+
+  CREATE TABLE tombstones (
     id TEXT PRIMARY KEY,
     owner_id TEXT NOT NULL
   ) WITHOUT ROWID;

@@ -1,0 +1,41 @@
+import type { UploadErrorCode } from '../upload/uploadAttempts';
+
+export interface LocalPhoto {
+  id: string;
+  sessionId: string;
+  /** Both are null for a photo taken without a fix. */
+  lat: number | null;
+  lon: number | null;
+  takenAtMs: number;
+  byteCount: number;
+  /** False for another phone's photo until it has been downloaded. */
+  hasFile: boolean;
+  /** A photo stays `queued` until the user uploads its session. */
+  uploadState: 'queued' | 'uploading' | 'done' | 'error';
+  uploadId: string | null;
+  /** The latest offset that the server reported. */
+  bytesSent: number;
+  /** Null unless `uploadState` is `error`. */
+  uploadErrorCode: UploadErrorCode | null;
+}
+
+export function createLocalPhoto(
+  fields: Pick<LocalPhoto, 'id' | 'sessionId' | 'lat' | 'lon' | 'takenAtMs' | 'byteCount'>,
+): LocalPhoto {
+  return {
+    ...fields,
+    hasFile: true,
+    uploadState: 'queued',
+    uploadId: null,
+    bytesSent: 0,
+    uploadErrorCode: null,
+  };
+}
+
+export function getPhotoFileName(photoId: string): string {
+  return `photo-${photoId}.jpg`;
+}
+
+export function isAwaitingUpload({ uploadState }: LocalPhoto): boolean {
+  return uploadState === 'queued' || uploadState === 'uploading';
+}

@@ -1,0 +1,153 @@
+import { Mutex } from 'async-mutex';
+
+import type { Session, SessionDetail, SessionList } from '@/api/generated';
+
+import {
+  countUploadedPhotos,
+  deletePhoto,
+  getPhoto,
+  insertPhoto,
+  listPhotos,
+} from '../photos/photoRepository';
+import type { SqlExecutor } from '../storage/database';
+import type { LocalSession } from './localSession';
+import { getSessionResource, type SessionContext } from './sessionContext';
+import { pickStatistics, toLocalPhoto, toLocalPoint, toLocalSession } from './sessionConversion';
+import type { SessionLibrary } from './sessionLibrary';
+import {
+  deleteSession,
+  getSession,
+  insertSession,
+  listVisibleSessions,
+  updateSession,
+} from './sessionRepository';
+import { listTombstones } from './tombstoneRepository';
+import { insertTrackPoints } from './trackPointRepository';
+
+/** The list is fetched whole, so unprompted refreshes are spaced out to save mobile data. */
+const DEFAULT_MAX_AGE_MS = 15 * 60_000;
+const DETAIL_TIMEOUT_MS = 60_000;
+
+/** The phone's sessions before the list was requested, by ID. */
+type Snapshot = Map<string, LocalSession>;
+
+const hasSameDetails = (first: LocalSession, second: LocalSession | Session): boolean =>
+  first.title === second.title && first.sport === second.sport;
+
+/** Copies the account's uploaded sessions to this phone, where they stay for offline use. */
+export class SessionDownloader {
+  private readonly refreshMutex = new Mutex();
+  private lastRefresh: { ownerId: string; timeMs: number } | null = null;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly library: SessionLibrary,
+  ) {}
+
+  /** Applies other phones' uploads, edits and deletions, unless that was done within `maxAgeMs`. */
+  refreshSessions(maxAgeMs = DEFAULT_MAX_AGE_MS): Promise<void> {
+    return this.refreshMutex.runExclusive(async () => {
+      const ownerId = this.context.account.getUserId();
+      const timeMs = this.context.device.clock.getTimeMs();
+      const { lastRefresh } = this;
+      this.lastRefresh = null;
+      if (ownerId === null) return;
+      if (lastRefresh?.ownerId === ownerId && Math.abs(timeMs - lastRefresh.timeMs) < maxAgeMs) {
+        this.lastRefresh = lastRefresh;
+        return;
+      }
+      await this.mergeSessionList(ownerId);
+      this.lastRefresh = { ownerId, timeMs };
+    });
+  }
+
+  /** Stores the session's points and its list of photos. `PhotoStore` fetches the files. */
+  async downloadDetail({ id, ownerId }: LocalSession): Promise<void> {
+    const { account, database } = this.context;
+    if (ownerId === null) return;
+    const photosBeforeRequest = await listPhotos(database, id);
+    const request = { url: `/sessions/${id}`, timeout: DETAIL_TIMEOUT_MS };
+    const { data: detail } = await account.sendRequest<SessionDetail>(ownerId, request);
+
+    await database.runTransaction(async (transaction) => {
+      if (!(await getSession(transaction, id))) return;
+      await insertTrackPoints(transaction, id, detail.points.map(toLocalPoint));
+      const tombstones = await listTombstones(transaction, ownerId);
+      for (const photo of detail.photos) {
+        if (tombstones.has(photo.id) || (await getPhoto(transaction, photo.id))) continue;
+        await insertPhoto(transaction, toLocalPhoto(photo));
+      }
+      for (const photo of photosBeforeRequest) {
+        const isOnServer = detail.photos.some((remotePhoto) => remotePhoto.id === photo.id);
+        if (photo.uploadState === 'done' && !isOnServer) await deletePhoto(transaction, photo.id);
+      }
+      await updateSession(transaction, id, { needsDownload: false });
+    });
+    this.library.notifyChanged('sessions');
+    await this.library.deleteOrphanedPhotoFiles();
+  }
+
+  private async mergeSessionList(ownerId: string): Promise<void> {
+    const { account, database } = this.context;
+    const snapshot = await this.takeSnapshot(ownerId);
+    const remoteIds = new Set<string>();
+    let cursor: string | undefined;
+    do {
+      const request = { url: '/sessions', params: { cursor } };
+      const { data: page } = await account.sendRequest<SessionList>(ownerId, request);
+      await database.runTransaction(async (transaction) => {
+        const tombstones = await listTombstones(transaction, ownerId);
+        for (const remote of page.sessions) {
+          remoteIds.add(remote.id);
+          if (tombstones.has(remote.id)) continue;
+          await mergeSession(transaction, ownerId, remote, snapshot);
+        }
+      });
+      this.library.notifyChanged('sessions');
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+
+    const deletedIds = [...snapshot.keys()].filter((id) => !remoteIds.has(id));
+    if (deletedIds.length === 0) return;
+    for (const id of deletedIds) await deleteSession(database, id);
+    this.library.notifyChanged();
+    await this.library.deleteOrphanedPhotoFiles();
+  }
+
+  /** Only sessions that the server has acknowledged, with no change still on its way there. */
+  private takeSnapshot(ownerId: string): Promise<Snapshot> {
+    const { database, requestQueue } = this.context;
+    return database.runTransaction(async (transaction) => {
+      const pendingResources = await requestQueue.listPendingResources(ownerId, transaction);
+      const sessions = await listVisibleSessions(transaction, ownerId);
+      return new Map(
+        sessions
+          .filter(
+            ({ id, isOnServer }) => isOnServer && !pendingResources.has(getSessionResource(id)),
+          )
+          .map((session) => [session.id, session]),
+      );
+    });
+  }
+}
+
+async function mergeSession(
+  executor: SqlExecutor,
+  ownerId: string,
+  remote: Session,
+  snapshot: Snapshot,
+): Promise<void> {
+  const { id, title, sport } = remote;
+  const local = await getSession(executor, id);
+  if (!local) return insertSession(executor, toLocalSession(remote, ownerId));
+
+  // An edit made since the snapshot is newer than the reply.
+  const before = snapshot.get(id);
+  if (!before || !hasSameDetails(before, local)) return;
+  if (!hasSameDetails(local, remote)) {
+    await updateSession(executor, id, { title, sport, ...pickStatistics(remote) });
+  }
+  if (!local.needsDownload && remote.photoCount !== (await countUploadedPhotos(executor, id))) {
+    await updateSession(executor, id, { needsDownload: true });
+  }
+}

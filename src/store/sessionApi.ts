@@ -1,0 +1,89 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { AppServices } from '@/lib/appServices';
+import type { LocalPhoto } from '@/lib/photos/localPhoto';
+import { listPhotos } from '@/lib/photos/photoRepository';
+import type { LocalSession } from '@/lib/sessions/localSession';
+import { readSessionPage, type SessionPage } from '@/lib/sessions/sessionMonths';
+import { countUnsentSessions, listVisibleSessions } from '@/lib/sessions/sessionRepository';
+import { listRecordedPoints, listTrackPoints } from '@/lib/sessions/trackPointRepository';
+import type { TrackPoint } from '@/utils/trackPoint';
+
+import { createLocalQuery, localApi } from './localApi';
+
+const TAGS_BY_SCOPE = {
+  photos: ['Photos'],
+  sessions: ['Photos', 'Sessions'],
+  all: ['Photos', 'Sessions', 'Tracks'],
+} as const;
+
+async function readSessionTrack(services: AppServices, id: string): Promise<TrackPoint[]> {
+  const session = await services.sessionLibrary.getSession(id);
+  if (!session) return [];
+  const storedPoints = await listTrackPoints(services.database, id);
+  if (storedPoints.length > 0 || !session.needsDownload) return storedPoints;
+  await services.sessionDownloader.downloadDetail(session);
+  return listTrackPoints(services.database, id);
+}
+
+const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all }).injectEndpoints({
+  endpoints: (build) => ({
+    /** Null if the session is deleted, still recording or another account's. */
+    getLocalSession: build.query<LocalSession | null, string>({
+      queryFn: createLocalQuery(({ sessionLibrary }, id: string) => sessionLibrary.getSession(id)),
+      providesTags: ['Sessions'],
+    }),
+    /** The points inside the trim. A track from another phone is downloaded and kept. */
+    getSessionTrack: build.query<TrackPoint[], string>({
+      queryFn: createLocalQuery(readSessionTrack),
+      providesTags: ['Tracks'],
+    }),
+    /** Every recorded point, for choosing a trim. */
+    getRecordedTrack: build.query<TrackPoint[], string>({
+      queryFn: createLocalQuery(async ({ sessionLibrary, database }, id: string) =>
+        (await sessionLibrary.getSession(id)) ? listRecordedPoints(database, id) : [],
+      ),
+      providesTags: ['Tracks'],
+    }),
+    listLocalSessions: build.query<LocalSession[], void>({
+      queryFn: createLocalQuery(({ database, account }) =>
+        listVisibleSessions(database, account.getUserId()),
+      ),
+      providesTags: ['Sessions'],
+    }),
+    /** The argument is the number of sessions to read. */
+    getSessionPage: build.query<SessionPage, number>({
+      queryFn: createLocalQuery(({ database, account }, limit: number) =>
+        readSessionPage(database, account.getUserId(), limit),
+      ),
+      providesTags: ['Sessions'],
+    }),
+    /** The argument is the owner's ID, or null for guest sessions. */
+    countUnsentSessions: build.query<number, string | null>({
+      queryFn: createLocalQuery(({ database }, ownerId: string | null) =>
+        countUnsentSessions(database, ownerId),
+      ),
+      providesTags: ['Sessions'],
+    }),
+    listSessionPhotos: build.query<LocalPhoto[], string>({
+      queryFn: createLocalQuery(({ database }, id: string) => listPhotos(database, id)),
+      providesTags: ['Photos'],
+    }),
+  }),
+});
+
+export const {
+  useGetLocalSessionQuery,
+  useGetSessionTrackQuery,
+  useGetRecordedTrackQuery,
+  useListLocalSessionsQuery,
+  useGetSessionPageQuery,
+  useCountUnsentSessionsQuery,
+  useListSessionPhotosQuery,
+} = sessionApi;
+
+export function invalidateOnSessionChange(services: AppServices, dispatch: Dispatch): void {
+  services.sessionLibrary.lastChange.subscribe(({ scope }) =>
+    dispatch(sessionApi.util.invalidateTags([...TAGS_BY_SCOPE[scope]])),
+  );
+}
