@@ -4,10 +4,8 @@ import type { DeviceServices } from '@/device/deviceServices';
 import { ObservableValue } from '@/utils/observableValue';
 
 import { Account } from './account/account';
-import { createTrackingServices } from './recording/trackingServices';
-import { RequestQueue } from './requests/requestQueue';
-import { deleteSession } from './sessions/sessionRepository';
 import { PhotoStore } from './photos/photoStore';
+import { createTrackingServices } from './recording/trackingServices';
 import { RequestQueue } from './requests/requestQueue';
 import { SessionDownloader } from './sessions/sessionDownloader';
 import { SessionLibrary } from './sessions/sessionLibrary';
@@ -29,6 +27,11 @@ export function createAppServices(device: DeviceServices) {
   const preferences = new StoredValue(device.preferenceStorage, 'preferences', DEFAULT_PREFERENCES);
   const isOnline = new ObservableValue(true);
   const isForeground = new ObservableValue(device.lifecycle.isForeground());
+  const sessionContext = { device, database, account, requestQueue, isOnline };
+  const sessionLibrary = new SessionLibrary(sessionContext);
+  const sessionUploader = new SessionUploader(sessionContext, sessionLibrary);
+  const sessionDownloader = new SessionDownloader(sessionContext, sessionLibrary);
+  const photoStore = new PhotoStore(sessionContext, sessionLibrary);
   const { restoreTracking, resumeTracking, sendLiveUpdates, ...tracking } = createTrackingServices({
     device,
     database,
@@ -39,13 +42,8 @@ export function createAppServices(device: DeviceServices) {
     isOnline,
     ensureRestored,
     reportFailure,
-    deleteSession: (sessionId) => deleteSession(database, sessionId),
+    deleteSession: (sessionId) => sessionLibrary.discardRecording(sessionId),
   });
-  const sessionContext = { device, database, account, requestQueue, isOnline };
-  const sessionLibrary = new SessionLibrary(sessionContext);
-  const sessionUploader = new SessionUploader(sessionContext, sessionLibrary);
-  const sessionDownloader = new SessionDownloader(sessionContext, sessionLibrary);
-  const photoStore = new PhotoStore(sessionContext, sessionLibrary);
 
   async function restoreState(): Promise<void> {
     await Promise.all([account.state.load(), settings.state.load(), preferences.load()]);

@@ -13,7 +13,9 @@ export async function startRecording(services: AppServices): Promise<void> {
 export async function saveRecording(services: AppServices): Promise<string | null> {
   await services.livePublisher.disableLive().catch(services.reportFailure);
   await services.recorder.changeSport(services.preferences.get().sport);
-  return services.recorder.saveRecording();
+  const sessionId = await services.recorder.saveRecording();
+  services.sessionLibrary.notifyChanged();
+  return sessionId;
 }
 
 export async function discardRecording(services: AppServices): Promise<void> {

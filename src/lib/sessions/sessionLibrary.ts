@@ -130,6 +130,12 @@ export class SessionLibrary {
     await this.deleteOrphanedPhotoFiles();
   }
 
+  /** A recording in progress has never been uploaded, so the server is not told. */
+  async discardRecording(id: string): Promise<void> {
+    await deleteSession(this.context.database, id);
+    await this.deleteOrphanedPhotoFiles();
+  }
+
   /** Gives the finished guest sessions to the signed-in user. It uploads nothing. */
   async adoptGuestSessions(): Promise<void> {
     const ownerId = this.context.account.getUserId();

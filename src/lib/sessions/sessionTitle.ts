@@ -1,11 +1,8 @@
 import { z } from 'zod';
 
-export const MAX_TITLE_LENGTH = 60;
+import { countCharacters } from '@/utils/text';
 
-/** Counts code points, as the server does. */
-export function countTitleCharacters(title: string): number {
-  return Array.from(title).length;
-}
+export const MAX_TITLE_LENGTH = 60;
 
 /** A pasted line break or tab becomes a space, because the server refuses control characters. */
 export const sessionTitleSchema = z
@@ -13,6 +10,6 @@ export const sessionTitleSchema = z
   .transform((title) => title.replace(/[\u0000-\u001f\u007f-\u009f]+/g, ' ').trim())
   .refine((title) => title !== '', 'Enter a title.')
   .refine(
-    (title) => countTitleCharacters(title) <= MAX_TITLE_LENGTH,
+    (title) => countCharacters(title) <= MAX_TITLE_LENGTH,
     `Use at most ${MAX_TITLE_LENGTH} characters.`,
   );
