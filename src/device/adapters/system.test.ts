@@ -1,0 +1,18 @@
+import { openURL } from 'expo-linking';
+
+import { systemService } from './system';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+
+test.each([
+  ['+41 333 333 333', 'tel:+41333333333'],
+  ['000', 'tel:000'],
+])('opens the dialler for %s with %s', async (phoneNumber, expected) => {
+  await systemService.openDialler(phoneNumber);
+  expect(openURL).toHaveBeenLastCalledWith(expected);
+});
+
+test('rejects when the phone has no dialler', async () => {
+  openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+  await expect(systemService.openDialler('112')).rejects.toThrow('Unable to open URL');
+});
