@@ -79,6 +79,11 @@ impl Config {
     }
 }
 
+/// Reads `DATABASE_URL` alone, for the subcommands that need nothing else.
+pub fn read_database_options() -> Result<PgConnectOptions, ConfigError> {
+    Variables(&|name| std::env::var(name).ok()).require("DATABASE_URL", parse_database_url)
+}
+
 struct Variables<'a>(&'a dyn Fn(&str) -> Option<String>);
 
 impl Variables<'_> {

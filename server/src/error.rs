@@ -25,9 +25,15 @@ pub enum ErrorCode {
     DuplicateEmail,
     LiveSessionReplaced,
     NotLive,
+    StaleOffset,
+    SessionDeleted,
     PayloadTooLarge,
     UnsupportedMediaType,
     ValidationFailed,
+    LimitExceeded,
+    SessionTooShort,
+    InvalidPhoto,
+    InvalidResetCode,
     RateLimited,
     InternalError,
     ServiceUnavailable,
@@ -42,12 +48,18 @@ impl ErrorCode {
             Self::NotFound => StatusCode::NOT_FOUND,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
             Self::RequestTimeout => StatusCode::REQUEST_TIMEOUT,
-            Self::DuplicateEmail | Self::LiveSessionReplaced | Self::NotLive => {
-                StatusCode::CONFLICT
-            }
+            Self::DuplicateEmail
+            | Self::LiveSessionReplaced
+            | Self::NotLive
+            | Self::StaleOffset => StatusCode::CONFLICT,
+            Self::SessionDeleted => StatusCode::GONE,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::UnsupportedMediaType => StatusCode::UNSUPPORTED_MEDIA_TYPE,
-            Self::ValidationFailed => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::ValidationFailed
+            | Self::LimitExceeded
+            | Self::SessionTooShort
+            | Self::InvalidPhoto
+            | Self::InvalidResetCode => StatusCode::UNPROCESSABLE_ENTITY,
             Self::RateLimited => StatusCode::TOO_MANY_REQUESTS,
             Self::InternalError => StatusCode::INTERNAL_SERVER_ERROR,
             Self::ServiceUnavailable => StatusCode::SERVICE_UNAVAILABLE,

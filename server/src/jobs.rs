@@ -2,7 +2,7 @@
 
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::{auth, live, state::AppState};
+use crate::{auth, live, photos, state::AppState};
 
 // Cron expressions with six fields, seconds first.
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -30,6 +30,24 @@ pub async fn start_scheduler(state: &AppState) -> anyhow::Result<JobScheduler> {
             EVERY_HOUR,
             state,
             |state| async move { auth::token::delete_expired_tokens(&state.pool).await },
+        )?,
+        create_job(
+            "delete_expired_reset_codes",
+            EVERY_HOUR,
+            state,
+            |state| async move { auth::password_reset::delete_expired_codes(&state.pool).await },
+        )?,
+        create_job(
+            "delete_abandoned_uploads",
+            EVERY_HOUR,
+            state,
+            |state| async move { photos::delete_abandoned_uploads(&state.pool).await },
+        )?,
+        create_job(
+            "delete_orphaned_objects",
+            EVERY_HOUR,
+            state,
+            |state| async move { photos::delete_orphaned_objects(&state).await },
         )?,
     ];
     let scheduler = JobScheduler::new().await?;

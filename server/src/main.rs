@@ -1,7 +1,12 @@
 use std::io::IsTerminal;
 
 use clap::{Parser, Subcommand};
-use gustline_server::{config::Config, openapi, server};
+use gustline_server::{
+    config::{self, Config},
+    database,
+    moderation::ModerationCommand,
+    openapi, server,
+};
 use tracing_subscriber::EnvFilter;
 
 // glibc's allocator keeps the 19 MiB buffer of every password hash resident.
@@ -21,6 +26,8 @@ enum Command {
     Serve,
     /// Print the OpenAPI document.
     Openapi,
+    #[command(flatten)]
+    Moderation(ModerationCommand),
 }
 
 #[tokio::main]
@@ -30,6 +37,10 @@ async fn main() -> anyhow::Result<()> {
     match cli.command {
         Command::Serve => server::serve(Config::from_env()?).await?,
         Command::Openapi => println!("{}", openapi::build_document().to_pretty_json()?),
+        Command::Moderation(command) => {
+            let pool = database::connect(config::read_database_options()?).await?;
+            println!("{}", command.run(&pool).await?);
+        }
     }
     Ok(())
 }

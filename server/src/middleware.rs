@@ -13,8 +13,8 @@ use tracing::Instrument;
 
 use crate::error::{ApiError, ErrorCode};
 
-const UPLOAD_OFFSET: HeaderName = HeaderName::from_static("upload-offset");
-const UPLOAD_LENGTH: HeaderName = HeaderName::from_static("upload-length");
+pub const UPLOAD_OFFSET: HeaderName = HeaderName::from_static("upload-offset");
+pub const UPLOAD_LENGTH: HeaderName = HeaderName::from_static("upload-length");
 const PREFLIGHT_MAX_AGE: Duration = Duration::from_hours(2);
 
 /// Logs the route pattern and never the URI, whose query holds follow keys and coordinates.

@@ -10,14 +10,14 @@ use utoipa::{
     },
 };
 
-use crate::{error::ErrorBody, live, router};
+use crate::{error::ErrorBody, live, router, scores};
 
 /// `components` lists the schemas that no request or response body refers to.
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Gustline API"),
     security(("bearer" = [])),
-    components(schemas(ErrorBody, live::LiveScope, live::LiveSort))
+    components(schemas(ErrorBody, live::LiveScope, live::LiveSort, scores::ScorePeriod, scores::ScoreScope))
 )]
 struct BaseDocument;
 

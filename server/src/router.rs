@@ -13,7 +13,7 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::{
     auth,
     error::{ApiError, ErrorCode},
-    follow_page, follows, health, live, middleware,
+    follow_page, follows, health, live, middleware, photos, reports, scores, sessions,
     state::AppState,
     users,
 };
@@ -24,16 +24,24 @@ const UPLOAD_TIMEOUT: Duration = Duration::from_mins(5);
 
 /// The routes that the OpenAPI document describes.
 pub fn build_api_router() -> OpenApiRouter<AppState> {
-    let upload_routes = OpenApiRouter::new().layer(from_fn_with_state(
-        UPLOAD_TIMEOUT,
-        middleware::enforce_timeout,
-    ));
+    let upload_routes = OpenApiRouter::new()
+        .merge(photos::build_upload_router())
+        .merge(sessions::build_upload_router())
+        .layer(from_fn_with_state(
+            UPLOAD_TIMEOUT,
+            middleware::enforce_timeout,
+        ));
     OpenApiRouter::new()
         .merge(auth::build_router())
+        .merge(auth::password_reset::build_router())
         .merge(follow_page::build_router())
         .merge(follows::build_router())
         .merge(health::build_router())
         .merge(live::build_router())
+        .merge(photos::build_router())
+        .merge(reports::build_router())
+        .merge(scores::build_router())
+        .merge(sessions::build_router())
         .merge(users::build_router())
         .layer(from_fn_with_state(
             REQUEST_TIMEOUT,

@@ -28,12 +28,15 @@ pub async fn serve(config: Config) -> anyhow::Result<()> {
             tracing::debug!(%error, "cannot set TCP_NODELAY");
         }
     });
-    let service = router::build_router(state).into_make_service_with_connect_info::<SocketAddr>();
+    let service =
+        router::build_router(state.clone()).into_make_service_with_connect_info::<SocketAddr>();
     axum::serve(listener, service)
         .with_graceful_shutdown(shutdown_signal)
         .await?;
 
     scheduler.shutdown().await?;
+    state.background_tasks.close();
+    state.background_tasks.wait().await;
     pool.close().await;
     Ok(())
 }

@@ -3,6 +3,7 @@
 mod extractor;
 mod handlers;
 pub mod password;
+pub mod password_reset;
 pub mod token;
 
 pub use extractor::{AuthenticatedUser, SignedClaims};

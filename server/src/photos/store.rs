@@ -1,0 +1,100 @@
+//! The object store at `MEDIA_URL`.
+
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use futures_util::{StreamExt, TryStreamExt, stream};
+use object_store::{
+    GetResult, ObjectStore, ObjectStoreExt, PutPayload, RetryConfig, aws::AmazonS3Builder,
+    local::LocalFileSystem, path::Path, prefix::PrefixStore,
+};
+use tokio::sync::Semaphore;
+use url::Url;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ErrorCode};
+
+const MAX_CONCURRENT_ASSEMBLY_COUNT: usize = 4;
+/// The app retries too, so a request need not wait for the default of 3 minutes.
+const RETRY_TIMEOUT: Duration = Duration::from_secs(10);
+
+pub struct PhotoStore {
+    objects: Box<dyn ObjectStore>,
+    /// Bounds the memory and the database connections that assembling photos takes.
+    pub(super) assembly_semaphore: Semaphore,
+}
+
+impl PhotoStore {
+    pub fn new(media_url: &Url) -> anyhow::Result<Self> {
+        let objects = match media_url.scheme() {
+            "file" => open_directory(media_url),
+            _ => open_bucket(media_url),
+        };
+        Ok(Self {
+            objects: objects.context("MEDIA_URL is invalid")?,
+            assembly_semaphore: Semaphore::new(MAX_CONCURRENT_ASSEMBLY_COUNT),
+        })
+    }
+
+    pub async fn put_object(&self, object_id: Uuid, data: PutPayload) -> object_store::Result<()> {
+        self.objects.put(&build_path(object_id), data).await?;
+        Ok(())
+    }
+
+    pub async fn get_object(&self, object_id: Uuid) -> object_store::Result<GetResult> {
+        self.objects.get(&build_path(object_id)).await
+    }
+
+    /// A missing object counts as deleted.
+    pub async fn delete_objects(&self, object_ids: &[Uuid]) -> object_store::Result<()> {
+        let paths: Vec<_> = object_ids.iter().map(|&id| Ok(build_path(id))).collect();
+        self.objects
+            .delete_stream(stream::iter(paths).boxed())
+            .map(|result| match result {
+                Ok(_) | Err(object_store::Error::NotFound { .. }) => Ok(()),
+                Err(error) => Err(error),
+            })
+            .try_collect()
+            .await
+    }
+}
+
+impl From<object_store::Error> for ApiError {
+    fn from(error: object_store::Error) -> Self {
+        tracing::error!(%error, "object store request failed");
+        Self::new(
+            ErrorCode::ServiceUnavailable,
+            "the photo store is unavailable",
+        )
+    }
+}
+
+fn build_path(object_id: Uuid) -> Path {
+    Path::from(format!("photos/{object_id}.jpg"))
+}
+
+fn open_directory(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
+    let directory = url
+        .to_file_path()
+        .map_err(|()| anyhow!("the path must be absolute"))?;
+    std::fs::create_dir_all(&directory)?;
+    // The staged chunks are deleted after the write, so it must survive a power failure.
+    Ok(Box::new(
+        LocalFileSystem::new_with_prefix(directory)?.with_fsync(true),
+    ))
+}
+
+/// Reads the endpoint, region and credentials from the `AWS_*` environment variables.
+fn open_bucket(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
+    let bucket = AmazonS3Builder::from_env()
+        .with_url(url.as_str())
+        .with_retry(RetryConfig {
+            retry_timeout: RETRY_TIMEOUT,
+            ..RetryConfig::default()
+        })
+        .build()?;
+    Ok(Box::new(PrefixStore::new(
+        bucket,
+        Path::from_url_path(url.path())?,
+    )))
+}
