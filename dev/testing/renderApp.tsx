@@ -1,0 +1,64 @@
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+
+import { baseApi } from '@/api/baseApi';
+import { createApplication } from '@/application';
+import { localApi } from '@/store/localApi';
+
+import { createTestDevice } from './testDevice';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+const stores = [];
+
+beforeEach(() => {
+  // SQLite and HTTP replies arrive on their own, outside act(); tests wait for their effect.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(() => {
+  // Ends the cache's timers, which would keep the process alive.
+  for (const store of stores.splice(0)) {
+    store.dispatch(baseApi.util.resetApiState());
+    store.dispatch(localApi.util.resetApiState());
+  }
+});
+
+/**
+ * Launches the real routes on a test device, and resolves once a screen is shown. The app starts
+ * as a guest unless `prepare` signs in or `isGuest` is false.
+ */
+export async function renderApp({
+  path = '/',
+  device = createTestDevice(),
+  isGuest = true,
+  prepare = async (_services) => {},
+} = {}) {
+  const { services, store, Root } = createApplication(device, {
+    context: getMockContext('app'),
+    location: path,
+  });
+  stores.push(store);
+  device.location.defineTask(services.handleFixes);
+  await services.ensureRestored();
+  await prepare(services);
+  if (isGuest && services.account.getUserId() === null) await services.account.continueAsGuest();
+
+  render(<Root />);
+  await screen.findAllByRole('heading');
+  return { device, services, store };
+}
+
+/** Waits for an enabled control, then presses it. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openDrawerScreen(name) {
+  await pressControl('Menu');
+  await pressControl(name, 'link');
+}

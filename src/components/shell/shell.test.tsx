@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
+
+test('shows the picked sport in the header after a relaunch', async () => {
+  const { device } = await renderApp({ path: '/settings' });
+  await pressControl('Sport: Kite');
+  await pressControl('Paragliding', 'radio');
+  screen.unmount();
+
+  await renderApp({ device, path: '/settings/privacy' });
+
+  expect(screen.getByRole('button', { name: 'Sport: Paragliding' })).toBeOnTheScreen();
+});
+
+test('lists every section in the drawer', async () => {
+  await renderApp({ path: '/settings' });
+
+  await pressControl('Menu');
+
+  const links = await screen.findAllByRole('link');
+  expect(links.map((link) => link.props.accessibilityLabel)).toEqual([
+    'Track',
+    'Live Map',
+    'Live List',
+    'Friends',
+    'My Sessions',
+    'High Scores',
+    'Settings',
+  ]);
+});
