@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+
+import { createApplication } from '@/application';
+
+import { applyLaunchState, createPreviewControls } from './controls';
+import { createPreviewDevice } from './device/previewDevice';
+import { PhoneChrome } from './PhoneChrome';
+
+/** Runs the app's routes on the browser stand-ins. */
+export async function launchApp(): Promise<void> {
+  const device = createPreviewDevice();
+  const { services, Root } = createApplication(device, { context: require.context('../../app') });
+  await applyLaunchState(services);
+  registerRootComponent(() => (
+    <>
+      <Root />
+      <PhoneChrome clock={device.clock} />
+    </>
+  ));
+  window.preview = createPreviewControls(device, services);
+}

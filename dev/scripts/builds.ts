@@ -1,0 +1,41 @@
+import { execFileSync } from 'node:child_process';
+
+import { PREVIEW_BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
+
+function runCommand(command: string, args: string[], env: Record<string, string> = {}): void {
+  execFileSync(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, ...env },
+  });
+}
+
+/** Returns the path of the server's binary: `SERVER_BINARY`, or else a fresh debug build. */
+export function buildServer(): string {
+  if (process.env.SERVER_BINARY) return process.env.SERVER_BINARY;
+  const manifestArgs = ['--manifest-path', 'server/Cargo.toml'];
+  runCommand('cargo', ['build', '--bin', 'gustline-server', ...manifestArgs]);
+  const metadata = execFileSync(
+    'cargo',
+    ['metadata', '--no-deps', '--format-version=1', ...manifestArgs],
+    { cwd: ROOT_DIRECTORY, encoding: 'utf8' },
+  );
+  return `${JSON.parse(metadata).target_directory}/debug/gustline-server`;
+}
+
+/** A development bundle: it builds faster, and React reports faults that would crash a phone. */
+export function buildPreview(): void {
+  console.log('Building the preview');
+  runCommand(
+    'npx',
+    [
+      '--workspace=dev',
+      'expo',
+      'export',
+      '--platform=web',
+      '--dev',
+      `--output-dir=${PREVIEW_BUILD_DIRECTORY}`,
+    ],
+    { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  );
+}

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import axios, { type AxiosInstance } from 'axios';
+
+import type { AuthResponse, Session, UpdateMeRequest, User } from '@/api/generated';
+
+import { createSampleSession, type SampleSessionOptions } from '../scenarios/sampleSession';
+
+export const TEST_PASSWORD = 'ride-the-gust';
+
+const toIsoTime = (timeMs: number) => new Date(timeMs).toISOString();
+
+/** A user who acts through the HTTP API, for the seed and for browser tests. */
+export class ApiUser {
+  /** Sends the user's token. */
+  readonly http: AxiosInstance;
+
+  private constructor(
+    apiUrl: string,
+    readonly auth: AuthResponse,
+  ) {
+    const headers = { Authorization: `Bearer ${auth.token}` };
+    this.http = axios.create({ baseURL: apiUrl, headers, proxy: false });
+  }
+
+  static signUp(apiUrl: string, displayName: string, email: string): Promise<ApiUser> {
+    return this.authenticate(apiUrl, '/auth/signup', { email, displayName });
+  }
+
+  static logIn(apiUrl: string, email: string): Promise<ApiUser> {
+    return this.authenticate(apiUrl, '/auth/login', { email });
+  }
+
+  private static async authenticate(apiUrl: string, path: string, fields: object) {
+    const body = { ...fields, password: TEST_PASSWORD };
+    const { data } = await axios.post<AuthResponse>(apiUrl + path, body, { proxy: false });
+    return new ApiUser(apiUrl, data);
+  }
+
+  get id(): string {
+    return this.auth.user.id;
+  }
+
+  async updateSettings(changes: UpdateMeRequest): Promise<User> {
+    this.auth.user = (await this.http.patch<User>('/me', changes)).data;
+    return this.auth.user;
+  }
+
+  async followUser(other: ApiUser): Promise<void> {
+    await this.http.put(`/follows/${other.id}`);
+  }
+
+  async befriendUser(other: ApiUser): Promise<void> {
+    await this.followUser(other);
+    await other.followUser(this);
+  }
+
+  async uploadSession(options: SampleSessionOptions = {}): Promise<Session> {
+    const { sport, title, startedAtMs, endedAtMs, points } = createSampleSession(
+      options,
+      Date.now(),
+    );
+    const { data } = await this.http.post<Session>('/sessions', {
+      id: randomUUID(),
+      sport,
+      title,
+      startedAt: toIsoTime(startedAtMs),
+      endedAt: toIsoTime(endedAtMs),
+      live: false,
+      points: points.map(({ timestampMs, courseDeg: _courseDeg, ...values }) => ({
+        t: toIsoTime(timestampMs),
+        ...values,
+      })),
+    });
+    return data;
+  }
+}

@@ -1,0 +1,59 @@
+import path from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { type Fixtures, test } from './fixtures';
+
+export { expect } from './fixtures';
+
+const COLOR_SCHEMES = { dark: 'dark', daylight: 'light' } as const;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const ANIMATION_DURATION_MS = 600;
+
+const {
+  SCREENSHOT_DIRECTORY = 'test-results',
+  SCREENSHOT_SMALL,
+  SCREENSHOT_LARGE_TEXT,
+} = process.env;
+
+/** A browser has no font scale, so this sets 200 % with the limits of AppText. Icons keep their size. */
+function enlargeText() {
+  const texts = [...document.querySelectorAll<HTMLElement>('body :not([data-is-enlarged])')]
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight, textTransform } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight, textTransform };
+    })
+    .filter(({ fontFamily }) => fontFamily.includes('Barlow'));
+  for (const { element, fontFamily, fontSize, lineHeight, textTransform } of texts) {
+    const scale = fontFamily.includes('Condensed') ? 1.15 : textTransform === 'uppercase' ? 1.3 : 2;
+    element.dataset.isEnlarged = 'true';
+    element.style.fontSize = `calc(${fontSize} * ${scale})`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+  }
+}
+
+async function captureThemes(page: Page, name: string) {
+  const suffix = (SCREENSHOT_SMALL ? '-small' : '') + (SCREENSHOT_LARGE_TEXT ? '-large-text' : '');
+  if (SCREENSHOT_SMALL) await page.setViewportSize(SMALL_VIEWPORT);
+  if (SCREENSHOT_LARGE_TEXT) await page.evaluate(enlargeText);
+  for (const [theme, colorScheme] of Object.entries(COLOR_SCHEMES)) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `${name}-${theme}${suffix}.png`),
+    });
+  }
+}
+
+interface SceneFixtures extends Fixtures {
+  /** Captures a further state on the way, which saves a launch. */
+  captureState(page: Page, name: string): Promise<void>;
+}
+
+/** `arrange` brings a page into one state and returns it; it is then captured in both themes. */
+export function defineScene(name: string, arrange: (fixtures: SceneFixtures) => Promise<Page>) {
+  test(`scene ${name}`, async ({ backend, createUser, createLiveRider, openPage, launchApp }) => {
+    const fixtures = { backend, createUser, createLiveRider, openPage, launchApp };
+    await captureThemes(await arrange({ ...fixtures, captureState: captureThemes }), name);
+  });
+}
