@@ -15,6 +15,8 @@ import { loadTrack, moveCoastToTrack, phoneEvents, updateSettings } from './phon
 
 export type PreviewControls = ReturnType<typeof createPreviewControls>;
 
+export type SavedSessionOptions = SampleSessionOptions & { photoCount?: number };
+
 declare global {
   interface Window {
     /** Set in the phone's window once the app has launched. */
@@ -45,7 +47,6 @@ export function createPreviewControls(device: PreviewDevice, services: AppServic
     services,
     updateSettings,
     loadTrack,
-    createPhoto,
     getEvents: () => phoneEvents.get(),
     navigateTo: (path: string) => router.push(path as Href),
 
@@ -56,7 +57,7 @@ export function createPreviewControls(device: PreviewDevice, services: AppServic
     },
 
     /** Stores a finished session for the current user and returns its ID. */
-    async saveSession(options: SampleSessionOptions = {}): Promise<string> {
+    async saveSession(options: SavedSessionOptions = {}): Promise<string> {
       const { points, ...fields } = createSampleSession(options, device.clock.getTimeMs());
       const session = createLocalSession({
         ...fields,
@@ -70,6 +71,12 @@ export function createPreviewControls(device: PreviewDevice, services: AppServic
         await insertSession(transaction, session);
         await insertTrackPoints(transaction, session.id, points);
       });
+      const { photoCount = 0 } = options;
+      for (let index = 0; index < photoCount; index++) {
+        const point = points[Math.floor(((index + 0.5) / photoCount) * points.length)] ?? null;
+        await services.photoStore.addPhoto(session.id, await createPhoto(index), point);
+      }
+      services.sessionLibrary.notifyChanged();
       if (options.fixes) moveCoastToTrack(points);
       return session.id;
     },

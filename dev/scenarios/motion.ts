@@ -53,7 +53,7 @@ export const simulateKite: MotionModel = function* (random) {
   const cruiseSpeedMs = random(9.5, 12.5);
   for (let side = 1; ; side = -side) {
     const targetEastM = side * random(380, 680);
-    const targetNorthM = random(-330, 330);
+    const targetNorthM = motion.northM * 0.8 + random(-120, 150);
     const reachSpeedMs = cruiseSpeedMs + random(-2, 2.5);
     const gustPhase = random(0, 6);
     for (let second = 0; side * (targetEastM - motion.eastM) > 40; second++) {

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Fix } from '@/utils/trackPoint';
 
+import type { SavedSessionOptions } from '../../dev/preview/controls';
 import type { PreviewSettings } from '../../dev/preview/settings';
-import type { SampleSessionOptions } from '../../dev/scenarios/sampleSession';
 
 /** One simulated phone. Each method calls its namesake in dev/preview/controls.ts. */
 export class PreviewApp {
@@ -32,7 +32,7 @@ export class PreviewApp {
     return this.page.evaluate((value) => window.preview.advanceTime(value), durationS);
   }
 
-  saveSession(options: SampleSessionOptions = {}) {
+  saveSession(options: SavedSessionOptions = {}) {
     return this.page.evaluate((value) => window.preview.saveSession(value), options);
   }
 

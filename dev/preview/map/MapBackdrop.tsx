@@ -13,7 +13,11 @@ export const MapBackdrop = memo(function MapBackdrop({
     <>
       <rect width="100%" height="100%" fill={colors.mapLand} />
       <path d={createContourPath(window)} stroke={colors.secondaryText} opacity={0.13} />
-      <path d={createRoadPath(window)} stroke={colors.mapRoad} strokeWidth={3} />
+      <path
+        d={createRoadPath(window)}
+        stroke={colors.mapRoad}
+        strokeWidth={window.metresPerPoint > 15 ? 1.5 : 3}
+      />
       <path
         d={createWaterPath(window)}
         fill={colors.mapWater}

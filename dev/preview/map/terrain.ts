@@ -15,8 +15,8 @@ const COAST_NORTH_M = 820;
 const COAST_WAVES: Wave[] = [[7, 37], [38, -140], [110, 470], [420, -2900], [4000, 31_000], [300_000, -2_000_000]]; // prettier-ignore
 const ROAD_WAVES: Wave[] = [[22, 110], [130, 430], [380, 1700]]; // prettier-ignore
 const HILL_LENGTHS_M = [170, 430, 1100, 2900, 7700, 21_000, 60_000, 170_000, 500_000, 1_500_000];
-const ROAD_SPACING_M = 2600;
-const MAX_ROAD_METRES_PER_POINT = 70;
+const ROAD_SPACING_M = 3900;
+const MAX_ROAD_METRES_PER_POINT = 45;
 const CURVE_STEP_PT = 5;
 
 const sumWaves = (waves: Wave[], positionM: number) =>
@@ -120,7 +120,7 @@ export function createContourPath(window: TerrainWindow): string {
   const { eastingsM, northingsM } = listSamples(window);
   const intervalM = roundUpToPowerOfTwo(26 * window.metresPerPoint);
   // Like a real map, a wider view leaves out the smaller hills.
-  const hillLengthsM = HILL_LENGTHS_M.filter((lengthM) => lengthM > intervalM).slice(0, 3);
+  const hillLengthsM = HILL_LENGTHS_M.filter((lengthM) => lengthM > intervalM / 2).slice(0, 3);
   const rows = northingsM.map((northM) =>
     eastingsM.map((eastM) => ({
       ...toScreen(window, eastM, northM),
