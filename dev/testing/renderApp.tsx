@@ -60,5 +60,6 @@ export async function fillField(label, text) {
 
 export async function openDrawerScreen(name) {
   await pressControl('Menu');
-  await pressControl(name, 'link');
+  // Reanimated reveals the drawer through animated props, which the test renderer never sees.
+  fireEvent.press(await screen.findByRole('link', { name, includeHiddenElements: true }));
 }

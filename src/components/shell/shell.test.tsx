@@ -18,7 +18,7 @@ test('lists every section in the drawer', async () => {
 
   await pressControl('Menu');
 
-  const links = await screen.findAllByRole('link');
+  const links = await screen.findAllByRole('link', { includeHiddenElements: true });
   expect(links.map((link) => link.props.accessibilityLabel)).toEqual([
     'Track',
     'Live Map',
