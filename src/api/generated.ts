@@ -11,6 +11,26 @@ const injectedRtkApi = api.injectEndpoints({
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
       query: () => ({ url: `/auth/logout`, method: "POST" }),
     }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: "POST",
+        body: queryArg.requestPasswordResetRequest,
+      }),
+    }),
+    confirmPasswordReset: build.mutation<
+      ConfirmPasswordResetApiResponse,
+      ConfirmPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/confirm`,
+        method: "POST",
+        body: queryArg.confirmPasswordResetRequest,
+      }),
+    }),
     refreshToken: build.mutation<RefreshTokenApiResponse, RefreshTokenApiArg>({
       query: () => ({ url: `/auth/refresh`, method: "POST" }),
     }),
@@ -123,6 +143,13 @@ const injectedRtkApi = api.injectEndpoints({
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
+    deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "DELETE",
+        body: queryArg.deleteMeRequest,
+      }),
+    }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({
         url: `/me`,
@@ -138,6 +165,38 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/me/password`,
         method: "PUT",
         body: queryArg.changePasswordRequest,
+      }),
+    }),
+    createPhotoUpload: build.mutation<
+      CreatePhotoUploadApiResponse,
+      CreatePhotoUploadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/photos`,
+        method: "POST",
+        body: queryArg.createPhotoUploadRequest,
+      }),
+    }),
+    getPhotoUploadOffset: build.mutation<
+      GetPhotoUploadOffsetApiResponse,
+      GetPhotoUploadOffsetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
+        method: "HEAD",
+      }),
+    }),
+    appendPhotoChunk: build.mutation<
+      AppendPhotoChunkApiResponse,
+      AppendPhotoChunkApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
+        method: "PATCH",
+        body: queryArg.binaryData,
+        headers: {
+          "Upload-Offset": queryArg["Upload-Offset"],
+        },
       }),
     }),
     getPublicLiveRider: build.query<
@@ -156,6 +215,94 @@ const injectedRtkApi = api.injectEndpoints({
     getWebConfig: build.query<GetWebConfigApiResponse, GetWebConfigApiArg>({
       query: () => ({ url: `/public/web-config` }),
     }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        method: "POST",
+        body: queryArg.createReportRequest,
+      }),
+    }),
+    listScores: build.query<ListScoresApiResponse, ListScoresApiArg>({
+      query: (queryArg) => ({
+        url: `/scores`,
+        params: {
+          discipline: queryArg.discipline,
+          sport: queryArg.sport,
+          period: queryArg.period,
+          scope: queryArg.scope,
+        },
+      }),
+    }),
+    listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+      query: (queryArg) => ({
+        url: `/sessions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createSession: build.mutation<
+      CreateSessionApiResponse,
+      CreateSessionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sessions`,
+        method: "POST",
+        body: queryArg.createSessionRequest,
+      }),
+    }),
+    getSession: build.query<GetSessionApiResponse, GetSessionApiArg>({
+      query: (queryArg) => ({
+        url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    deleteSession: build.mutation<
+      DeleteSessionApiResponse,
+      DeleteSessionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    updateSession: build.mutation<
+      UpdateSessionApiResponse,
+      UpdateSessionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.updateSessionRequest,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/sessions/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+      }),
+    }),
+    deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/sessions/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
+        method: "DELETE",
+      }),
+    }),
+    searchUsers: build.query<SearchUsersApiResponse, SearchUsersApiArg>({
+      query: (queryArg) => ({
+        url: `/users`,
+        params: {
+          query: queryArg.query,
+        },
+      }),
+    }),
+    getUserProfile: build.query<
+      GetUserProfileApiResponse,
+      GetUserProfileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -167,6 +314,15 @@ export type LogInApiArg = {
 };
 export type LogOutApiResponse = unknown;
 export type LogOutApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  requestPasswordResetRequest: RequestPasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse =
+  /** status 200 The account and a new token */ AuthResponse;
+export type ConfirmPasswordResetApiArg = {
+  confirmPasswordResetRequest: ConfirmPasswordResetRequest;
+};
 export type RefreshTokenApiResponse =
   /** status 200 The account and the renewed token */ AuthResponse;
 export type RefreshTokenApiArg = void;
@@ -242,6 +398,10 @@ export type GetLiveRiderApiArg = {
 };
 export type GetMeApiResponse = /** status 200 The caller's account */ User;
 export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = {
+  deleteMeRequest: DeleteMeRequest;
+};
 export type UpdateMeApiResponse = /** status 200 The updated account */ User;
 export type UpdateMeApiArg = {
   updateMeRequest: UpdateMeRequest;
@@ -249,6 +409,21 @@ export type UpdateMeApiArg = {
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   changePasswordRequest: ChangePasswordRequest;
+};
+export type CreatePhotoUploadApiResponse =
+  /** status 201 The upload */ PhotoUpload;
+export type CreatePhotoUploadApiArg = {
+  createPhotoUploadRequest: CreatePhotoUploadRequest;
+};
+export type GetPhotoUploadOffsetApiResponse = unknown;
+export type GetPhotoUploadOffsetApiArg = {
+  uploadId: string;
+};
+export type AppendPhotoChunkApiResponse = unknown;
+export type AppendPhotoChunkApiArg = {
+  uploadId: string;
+  "Upload-Offset": number;
+  binaryData: BinaryData;
 };
 export type GetPublicLiveRiderApiResponse =
   /** status 200 The rider's state */ PublicLiveRider;
@@ -264,6 +439,69 @@ export type GetPublicLiveRiderApiArg = {
 export type GetWebConfigApiResponse =
   /** status 200 The configuration */ WebConfig;
 export type GetWebConfigApiArg = void;
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  createReportRequest: CreateReportRequest;
+};
+export type ListScoresApiResponse = /** status 200 The ranking */ ScoreList;
+export type ListScoresApiArg = {
+  discipline: Discipline;
+  /** All sports when absent. */
+  sport?: Sport;
+  /** All time when absent. */
+  period?: ScorePeriod;
+  /** All users when absent. */
+  scope?: ScoreScope;
+};
+export type ListSessionsApiResponse =
+  /** status 200 One page of sessions */ SessionList;
+export type ListSessionsApiArg = {
+  /** `nextCursor` of the previous page. */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateSessionApiResponse =
+  | /** status 200 The session was stored before and is unchanged */ Session
+  | /** status 201 The stored session */ Session;
+export type CreateSessionApiArg = {
+  createSessionRequest: CreateSessionRequest;
+};
+export type GetSessionApiResponse = /** status 200 The session */ SessionDetail;
+export type GetSessionApiArg = {
+  id: string;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = {
+  id: string;
+};
+export type UpdateSessionApiResponse =
+  /** status 200 The updated session */ Session;
+export type UpdateSessionApiArg = {
+  id: string;
+  updateSessionRequest: UpdateSessionRequest;
+};
+export type GetPhotoApiResponse =
+  /** status 200 The file as it was uploaded */ BinaryData;
+export type GetPhotoApiArg = {
+  id: string;
+  photoId: string;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  id: string;
+  photoId: string;
+};
+export type SearchUsersApiResponse =
+  /** status 200 The matching users */ UserSummary[];
+export type SearchUsersApiArg = {
+  /** Any part of a display name. Letter case and accents are ignored. */
+  query: string;
+};
+export type GetUserProfileApiResponse =
+  /** status 200 The profile */ UserProfile;
+export type GetUserProfileApiArg = {
+  userId: string;
+};
 export type LiveVisibility = "everyone" | "friends";
 export type Theme = "system" | "dark" | "daylight";
 export type Units = "metric" | "imperial";
@@ -299,9 +537,15 @@ export type ErrorCode =
   | "duplicate_email"
   | "live_session_replaced"
   | "not_live"
+  | "stale_offset"
+  | "session_deleted"
   | "payload_too_large"
   | "unsupported_media_type"
   | "validation_failed"
+  | "limit_exceeded"
+  | "session_too_short"
+  | "invalid_photo"
+  | "invalid_reset_code"
   | "rate_limited"
   | "internal_error"
   | "service_unavailable";
@@ -315,6 +559,15 @@ export type ErrorBody = {
 export type LogInRequest = {
   email: string;
   password: string;
+};
+export type RequestPasswordResetRequest = {
+  email: string;
+};
+export type ConfirmPasswordResetRequest = {
+  /** Spaces are ignored. */
+  code: string;
+  email: string;
+  newPassword: string;
 };
 export type SignUpRequest = {
   displayName: string;
@@ -432,6 +685,9 @@ export type LiveRiderDetail = {
   serverTime: string;
   track: LiveTrackPoint[];
 };
+export type DeleteMeRequest = {
+  password: string;
+};
 export type UpdateMeRequest = {
   batteryWarnPct?: number;
   displayName?: string;
@@ -447,6 +703,19 @@ export type ChangePasswordRequest = {
   currentPassword: string;
   newPassword: string;
 };
+export type PhotoUpload = {
+  uploadId: string;
+};
+export type CreatePhotoUploadRequest = {
+  byteCount: number;
+  id: string;
+  /** Null, together with `lon`, when the photo has no position. */
+  lat?: number | null;
+  lon?: number | null;
+  sessionId: string;
+  takenAt: string;
+};
+export type BinaryData = Blob;
 export type LiveState = "not_live" | "live" | "no_signal" | "finished";
 export type PublicLiveRider = {
   displayName: string;
@@ -461,9 +730,122 @@ export type WebConfig = {
   /** Without a key, the page draws the track on a plain canvas. */
   googleMapsApiKey: string | null;
 };
+export type CreateReportRequest = {
+  reason: string;
+  /** The session of the reported high score. Absent when the user is reported. */
+  sessionId?: string | null;
+  userId: string;
+};
+export type Discipline =
+  "max_speed" | "max_altitude" | "max_climb" | "distance" | "ascent";
+export type HighScoreEntry = {
+  /** The earlier of the session's start and its upload. */
+  achievedAt: string;
+  discipline: Discipline;
+  displayName: string;
+  /** Starts at 1. Null only in `ownBest`, past 10,000. */
+  rank: number | null;
+  sessionId: string;
+  sport: Sport;
+  userId: string;
+  /** In m/s or m, by discipline. */
+  value: number;
+};
+export type ScoreList = {
+  entries: HighScoreEntry[];
+  ownBest: HighScoreEntry | null;
+};
+export type ScorePeriod = "day" | "month" | "year";
+export type ScoreScope = "following";
+export type Statistics = {
+  ascentM: number;
+  avgSpeedMs: number;
+  descentM: number;
+  distanceM: number;
+  /** Null when the track has no three consecutive plausible altitudes. */
+  maxAltM: number | null;
+  maxClimbMs: number;
+  maxSpeedMs: number;
+  movingTimeS: number;
+  pointCount: number;
+};
+export type SessionSummary = Statistics & {
+  durationS: number;
+  endedAt: string;
+  id: string;
+  sport: Sport;
+  startedAt: string;
+  title: string;
+};
+export type Session = SessionSummary & {
+  /** The session was published live. */
+  live: boolean;
+  /** The number of completely uploaded photos. */
+  photoCount: number;
+  /** At most 100 points in Google's encoded polyline format, with precision 5. */
+  thumbnailPolyline: string;
+};
+export type SessionList = {
+  /** Null on the last page. */
+  nextCursor: string | null;
+  sessions: Session[];
+};
+export type TrackPoint = {
+  accuracyM: number | null;
+  /** Metres above mean sea level. */
+  altM: number | null;
+  lat: number;
+  lon: number;
+  /** Device speed in m/s. */
+  speedMs: number | null;
+  t: string;
+};
+export type CreateSessionRequest = {
+  endedAt: string;
+  id: string;
+  live: boolean;
+  /** In timestamp order, from `startedAt` to `endedAt`. */
+  points: TrackPoint[];
+  sport: Sport;
+  startedAt: string;
+  title: string;
+};
+export type Photo = {
+  byteCount: number;
+  id: string;
+  lat: number | null;
+  lon: number | null;
+  sessionId: string;
+  takenAt: string;
+};
+export type SessionDetail = Session & {
+  /** The completely uploaded photos, oldest first. */
+  photos: Photo[];
+  points: TrackPoint[];
+};
+export type UpdateSessionRequest = {
+  sport?: Sport;
+  title?: string;
+};
+export type PersonalBest = {
+  achievedAt: string;
+  discipline: Discipline;
+  sessionId: string;
+  sport: Sport;
+  /** In m/s or m, by discipline. */
+  value: number;
+};
+export type UserProfile = UserSummary & {
+  /** Null unless the caller is this user or follows them. */
+  personalBests: PersonalBest[] | null;
+  /** The 10 newest sessions. Null unless the caller is this user or follows them. */
+  recentSessions: SessionSummary[] | null;
+};
 export const {
   useLogInMutation,
   useLogOutMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
   useRefreshTokenMutation,
   useSignUpMutation,
   useListBlocksQuery,
@@ -480,8 +862,23 @@ export const {
   useSetRiderStatusMutation,
   useGetLiveRiderQuery,
   useGetMeQuery,
+  useDeleteMeMutation,
   useUpdateMeMutation,
   useChangePasswordMutation,
+  useCreatePhotoUploadMutation,
+  useGetPhotoUploadOffsetMutation,
+  useAppendPhotoChunkMutation,
   useGetPublicLiveRiderQuery,
   useGetWebConfigQuery,
+  useCreateReportMutation,
+  useListScoresQuery,
+  useListSessionsQuery,
+  useCreateSessionMutation,
+  useGetSessionQuery,
+  useDeleteSessionMutation,
+  useUpdateSessionMutation,
+  useGetPhotoQuery,
+  useDeletePhotoMutation,
+  useSearchUsersQuery,
+  useGetUserProfileQuery,
 } = injectedRtkApi;
