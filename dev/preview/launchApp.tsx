@@ -10,6 +10,7 @@ import { PhoneChrome } from './PhoneChrome';
 export async function launchApp(): Promise<void> {
   const device = createPreviewDevice();
   const { services, Root } = createApplication(device, { context: require.context('../../app') });
+  device.location.defineTask(services.handleFixes);
   await applyLaunchState(services);
   registerRootComponent(() => (
     <>
