@@ -5,8 +5,6 @@ use sqlx::PgPool;
 
 use crate::util::{PASSWORD, TestApp, TestResponse, TestUser};
 
-const SUSPEND_USER: &str = "UPDATE users SET suspended_at = now() WHERE id = $1";
-
 async fn sign_up(app: &TestApp, field: &str, value: impl Into<Value>) -> TestResponse {
     let mut body =
         json!({ "email": "mia@example.com", "password": PASSWORD, "displayName": "Mia" });
@@ -123,7 +121,7 @@ async fn login_refuses_unknown_email_and_wrong_password_identically(pool: PgPool
 async fn suspended_user_cannot_log_in(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user("Mia").await;
-    app.execute_for_user(&user, SUSPEND_USER).await;
+    app.suspend_user(&user).await;
 
     log_in(&app, &user.email, PASSWORD)
         .await
@@ -134,7 +132,7 @@ async fn suspended_user_cannot_log_in(pool: PgPool) {
 async fn token_of_suspended_user_is_refused(pool: PgPool) {
     let app = TestApp::new(pool);
     let user = app.create_user("Mia").await;
-    app.execute_for_user(&user, SUSPEND_USER).await;
+    app.suspend_user(&user).await;
 
     user.get("/me").await.assert_error(401, "invalid_token");
 }

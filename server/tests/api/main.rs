@@ -2,5 +2,14 @@
 //! `DATABASE_URL` must name a role that can create databases.
 
 mod auth;
+mod config;
+mod database_restart;
+mod follow_page;
+mod follows;
+mod http;
+mod live;
 mod openapi;
+mod process;
+mod rate_limits;
+mod settings;
 mod util;

@@ -12,7 +12,7 @@ use tempfile::TempDir;
 use tokio::sync::OnceCell;
 use uuid::Uuid;
 
-use super::Client;
+use super::{Client, process::JWT_SECRET};
 
 /// The password of every user from `TestApp::create_user`.
 pub const PASSWORD: &str = "correct horse battery";
@@ -44,7 +44,7 @@ impl TestApp {
         let media_url = format!("file://{}", media_directory.path().display());
         let mut environment = HashMap::from([
             ("DATABASE_URL", "postgres://127.0.0.1/unused"),
-            ("JWT_SECRET", "a test secret of at least 32 bytes"),
+            ("JWT_SECRET", JWT_SECRET),
             ("MEDIA_URL", media_url.as_str()),
             ("PUBLIC_URL", "https://gustline.test"),
         ]);
@@ -105,6 +105,11 @@ impl TestApp {
             .execute(&self.state.pool)
             .await
             .unwrap();
+    }
+
+    pub async fn suspend_user(&self, user: &TestUser) {
+        self.execute_for_user(user, "UPDATE users SET suspended_at = now() WHERE id = $1")
+            .await;
     }
 
     pub async fn count_rows(&self, table: &'static str) -> i64 {

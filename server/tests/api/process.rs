@@ -1,0 +1,117 @@
+//! The server binary: its log, start-up and shutdown.
+
+use std::process::Command;
+
+use reqwest::{Client, Method};
+use serde_json::{Value, json};
+use sqlx::{ConnectOptions, PgPool};
+use uuid::Uuid;
+
+use crate::util::{LiveSession, PASSWORD, ServerProcess, TestApp, build_position_body, wait_until};
+
+async fn start_server(pool: &PgPool, variables: &[(&str, &str)]) -> ServerProcess {
+    ServerProcess::start(pool.connect_options().to_url_lossy().as_str(), variables).await
+}
+
+#[test]
+fn missing_variable_stops_the_server_with_its_name() {
+    let mut command = Command::new(env!("CARGO_BIN_EXE_gustline-server"));
+
+    let output = command.arg("serve").env_clear().output().unwrap();
+
+    assert!(!output.status.success());
+    assert_eq!(
+        str::from_utf8(&output.stderr).unwrap(),
+        "Error: DATABASE_URL is required\n"
+    );
+}
+
+#[sqlx::test]
+async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
+    let server = start_server(&pool, &[("RUST_LOG", "debug")]).await;
+    let rider = TestApp::new(pool).create_user("Mia").await;
+    let link = rider.enable_follow_link().await;
+    let account = json!({ "email": rider.email, "password": PASSWORD, "displayName": "Mia" });
+    let build_position =
+        |lat| build_position_body(Uuid::new_v4(), 0, json!({ "lat": lat, "lon": 117.654_32 }));
+
+    for (method, path, body, expected_status) in [
+        (Method::POST, "/auth/signup", account.clone(), 409),
+        (Method::POST, "/auth/login", account, 200),
+        (Method::PUT, "/live", build_position(json!(76.987_65)), 204),
+        (Method::PUT, "/live", build_position(json!("76.98765")), 422),
+        (
+            Method::GET,
+            "/live?origin=76.98765,117.65432",
+            Value::Null,
+            200,
+        ),
+        (
+            Method::GET,
+            "/live?bbox=76.98765,117.65432",
+            Value::Null,
+            422,
+        ),
+        (Method::GET, &link, Value::Null, 200),
+        (Method::GET, &format!("/unknown{link}"), Value::Null, 404),
+    ] {
+        let request = Client::new().request(method, format!("{}{path}", server.url));
+        let response = request
+            .bearer_auth(&rider.token)
+            .json(&body)
+            .send()
+            .await
+            .unwrap();
+        assert_eq!(response.status(), expected_status, "{path}");
+    }
+
+    let log = server.read_log();
+    let (_, follow_key) = link.split_once('=').unwrap();
+    assert!(log.contains("/public/live/{userId}"), "{log}");
+    for secret in [
+        &rider.token,
+        &rider.email,
+        PASSWORD,
+        follow_key,
+        "76.98765",
+        "117.65432",
+    ] {
+        assert!(!log.contains(secret), "the log contains {secret}");
+    }
+}
+
+#[sqlx::test]
+async fn shutdown_completes_the_request_in_flight(pool: PgPool) {
+    let mut server = start_server(&pool, &[]).await;
+    let rider = TestApp::new(pool.clone()).create_user("Mia").await;
+    let session = LiveSession::start(&rider).await;
+    let mut blocking_transaction = pool.begin().await.unwrap();
+    sqlx::query("LOCK live_positions")
+        .execute(&mut *blocking_transaction)
+        .await
+        .unwrap();
+    let request = Client::new()
+        .put(format!("{}/live", server.url))
+        .bearer_auth(&rider.token);
+    let response = tokio::spawn(
+        request
+            .json(&build_position_body(session.id, 1, json!({})))
+            .send(),
+    );
+    wait_until("the write waits for the lock", async || {
+        let sql = "SELECT FROM pg_stat_activity
+                   WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%unnest%'";
+        sqlx::query(sql).fetch_optional(&pool).await.unwrap()
+    })
+    .await;
+
+    server.request_shutdown();
+    wait_until("shutdown begins", async || {
+        server.read_log().find("shutting down")
+    })
+    .await;
+    blocking_transaction.rollback().await.unwrap();
+
+    assert_eq!(response.await.unwrap().unwrap().status(), 204);
+    assert!(server.wait_for_exit().await.success());
+}
