@@ -22,7 +22,7 @@ async function readSessionTrack(services: AppServices, id: string): Promise<Trac
   if (!session) return [];
   const storedPoints = await listTrackPoints(services.database, id);
   if (storedPoints.length > 0 || !session.needsDownload) return storedPoints;
-  await services.sessionDownloader.downloadDetail(session);
+  await services.sessionDownloader.downloadDetail(id);
   return listTrackPoints(services.database, id);
 }
 

@@ -17,6 +17,8 @@ export interface IconButtonProps {
   size?: number;
   hasCaption?: boolean;
   isDisabled?: boolean;
+  /** Looks and is announced as disabled, but still calls `onPress`, which shows the reason. */
+  disabledReason?: string;
 }
 
 export function IconButton({
@@ -28,12 +30,15 @@ export function IconButton({
   size = touchTargets.regular,
   hasCaption = false,
   isDisabled = false,
+  disabledReason,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-disabled={isDisabled || disabledReason !== undefined}
+      accessibilityHint={disabledReason}
+      disabled={isDisabled || undefined}
       onPress={() => onPress()}
       style={styles.button}
     >

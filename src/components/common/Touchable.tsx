@@ -15,7 +15,11 @@ export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        (props.disabled || props['aria-disabled']) && styles.disabled,
+      ]}
       {...props}
     />
   );

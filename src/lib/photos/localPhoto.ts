@@ -39,3 +39,10 @@ export function getPhotoFileName(photoId: string): string {
 export function isAwaitingUpload({ uploadState }: LocalPhoto): boolean {
   return uploadState === 'queued' || uploadState === 'uploading';
 }
+
+/** The share of the photos' bytes that the server has, rounded down; 0 without photos. */
+export function computeUploadProgressPct(photos: readonly LocalPhoto[]): number {
+  const byteCount = photos.reduce((sum, photo) => sum + photo.byteCount, 0);
+  const bytesSent = photos.reduce((sum, photo) => sum + photo.bytesSent, 0);
+  return byteCount > 0 ? Math.floor((100 * bytesSent) / byteCount) : 0;
+}

@@ -21,3 +21,7 @@ export function getSessionResource(sessionId: string): string {
 
 /** All photos share one resource, so that they upload one at a time and leave room for Live. */
 export const PHOTOS_RESOURCE = 'photos';
+
+export function isSessionResource(resource: string): boolean {
+  return resource === PHOTOS_RESOURCE || resource.startsWith(getSessionResource(''));
+}

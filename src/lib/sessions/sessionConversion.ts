@@ -1,4 +1,10 @@
-import type { Photo, Session, TrackPoint as ApiTrackPoint } from '@/api/generated';
+import type {
+  CreatePhotoUploadRequest,
+  CreateSessionRequest,
+  Photo,
+  Session,
+  TrackPoint as ApiTrackPoint,
+} from '@/api/generated';
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { createLocalPhoto, type LocalPhoto } from '../photos/localPhoto';
@@ -7,8 +13,11 @@ import { createLocalSession, type LocalSession } from './localSession';
 
 const formatTime = (timeMs: number): string => new Date(timeMs).toISOString();
 
-/** The body of `POST /sessions`. It has no statistics, because the server computes its own. */
-export function toSessionBody(session: LocalSession, points: readonly TrackPoint[]) {
+/** The body has no statistics, because the server computes its own. */
+export function toSessionBody(
+  session: LocalSession,
+  points: readonly TrackPoint[],
+): CreateSessionRequest {
   return {
     id: session.id,
     sport: session.sport,
@@ -23,8 +32,14 @@ export function toSessionBody(session: LocalSession, points: readonly TrackPoint
   };
 }
 
-/** The body of `POST /photos`. */
-export function toPhotoBody({ id, sessionId, lat, lon, takenAtMs, byteCount }: LocalPhoto): Photo {
+export function toPhotoBody({
+  id,
+  sessionId,
+  lat,
+  lon,
+  takenAtMs,
+  byteCount,
+}: LocalPhoto): CreatePhotoUploadRequest {
   return { id, sessionId, lat, lon, takenAt: formatTime(takenAtMs), byteCount };
 }
 
@@ -60,7 +75,7 @@ export function toLocalSession(session: Session, ownerId: string): LocalSession 
 }
 
 export function toLocalPoint(point: ApiTrackPoint): TrackPoint {
-  const { t, lat, lon, altM = null, accuracyM = null, speedMs = null } = point;
+  const { t, lat, lon, altM, accuracyM, speedMs } = point;
   return { timestampMs: Date.parse(t), lat, lon, altM, accuracyM, speedMs };
 }
 

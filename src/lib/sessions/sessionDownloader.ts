@@ -37,6 +37,7 @@ const hasSameDetails = (first: LocalSession, second: LocalSession | Session): bo
 /** Copies the account's uploaded sessions to this phone, where they stay for offline use. */
 export class SessionDownloader {
   private readonly refreshMutex = new Mutex();
+  private readonly detailMutex = new Mutex();
   private lastRefresh: { ownerId: string; timeMs: number } | null = null;
 
   constructor(
@@ -62,9 +63,15 @@ export class SessionDownloader {
   }
 
   /** Stores the session's points and its list of photos. `PhotoStore` fetches the files. */
-  async downloadDetail({ id, ownerId }: LocalSession): Promise<void> {
+  downloadDetail(id: string): Promise<void> {
+    return this.detailMutex.runExclusive(async () => {
+      const session = await this.library.getSession(id);
+      if (session?.needsDownload && session.ownerId) await this.mergeDetail(id, session.ownerId);
+    });
+  }
+
+  private async mergeDetail(id: string, ownerId: string): Promise<void> {
     const { account, database } = this.context;
-    if (ownerId === null) return;
     const photosBeforeRequest = await listPhotos(database, id);
     const request = { url: `/sessions/${id}`, timeout: DETAIL_TIMEOUT_MS };
     const { data: detail } = await account.sendRequest<SessionDetail>(ownerId, request);
@@ -83,7 +90,7 @@ export class SessionDownloader {
       }
       await updateSession(transaction, id, { needsDownload: false });
     });
-    this.library.notifyChanged('sessions');
+    this.library.notifyChanged();
     await this.library.deleteOrphanedPhotoFiles();
   }
 

@@ -34,8 +34,12 @@ function getRemoteOwnerId(session: LocalSession): string | null {
   return session.status === 'saved' ? null : session.ownerId;
 }
 
-async function recomputeSummary(executor: SqlExecutor, id: string, sport: Sport): Promise<void> {
+async function recomputeSummary(
+  executor: SqlExecutor,
+  { id, sport, needsDownload }: LocalSession,
+): Promise<void> {
   const points = await listTrackPoints(executor, id);
+  if (needsDownload && points.length === 0) return;
   await updateSession(executor, id, {
     ...computeStatistics(points, sport),
     thumbnailPolyline: createThumbnailPolyline(points),
@@ -81,7 +85,7 @@ export class SessionLibrary {
       };
       if (Object.keys(changes).length === 0) return;
       await updateSession(transaction, id, changes);
-      if (changes.sport && !session.needsDownload) await recomputeSummary(transaction, id, sport);
+      if (changes.sport) await recomputeSummary(transaction, { ...session, sport });
 
       const ownerId = getRemoteOwnerId(session);
       if (ownerId === null) return;
@@ -109,7 +113,7 @@ export class SessionLibrary {
         recordedStartedAtMs: isWhole ? null : recordedStartedAtMs,
         recordedEndedAtMs: isWhole ? null : recordedEndedAtMs,
       });
-      await recomputeSummary(transaction, id, session.sport);
+      await recomputeSummary(transaction, session);
     });
   }
 

@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 
 import { ApiError } from '@/api/apiError';
+import type { PhotoUpload } from '@/api/generated';
 
 import { getPhotoFileName, type LocalPhoto } from '../photos/localPhoto';
 import { getPhoto, updatePhoto } from '../photos/photoRepository';
@@ -53,7 +54,7 @@ export class PhotoTransfer {
   private async openUpload(): Promise<string> {
     const { account, database } = this.context;
     const request = { method: 'POST', url: '/photos', data: toPhotoBody(this.photo) };
-    const { data } = await account.sendRequest<{ uploadId: string }>(this.ownerId, request);
+    const { data } = await account.sendRequest<PhotoUpload>(this.ownerId, request);
     await updatePhoto(database, this.photo.id, { uploadId: data.uploadId });
     return data.uploadId;
   }

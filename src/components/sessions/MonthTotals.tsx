@@ -1,0 +1,96 @@
+import { format, isSameMonth, isSameYear } from 'date-fns';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import type { SessionMonth } from '@/lib/sessions/sessionMonths';
+import type { SessionTotals } from '@/lib/sessions/sessionRepository';
+import { formatCount } from '@/utils/text';
+import { formatMeasurement, formatNumber, joinMeasurement, type Measurement } from '@/utils/units';
+
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { MetricGrid } from '../common/MetricGrid';
+
+function useFormattedTotals({ distanceM, durationS }: SessionTotals) {
+  const minutes = Math.round(durationS / 60);
+  const hoursAndMinutes = `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  return {
+    distance: formatMeasurement('distance', distanceM, useUnitPreferences(), { isCompact: true }),
+    time: { value: hoursAndMinutes, unit: 'h' },
+  };
+}
+
+export function MonthSummaryCard({ totals }: { totals: SessionTotals }) {
+  const { distance, time } = useFormattedTotals(totals);
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="label" color="secondaryText">
+        This month
+      </AppText>
+      <MetricGrid>
+        <TotalTile label="Sessions" value={formatNumber(totals.sessionCount)} unit="" />
+        <TotalTile label="Distance" {...distance} />
+        <TotalTile label="Time" {...time} />
+      </MetricGrid>
+    </Card>
+  );
+}
+
+function TotalTile({ label, value, unit }: Measurement & { label: string }) {
+  return (
+    <View accessible aria-label={`${label} this month: ${joinMeasurement({ value, unit })}`}>
+      <AppText variant="numeralMedium" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+        <AppText variant="unit" color="secondaryText" maxFontSizeMultiplier={1.15}>
+          {` ${unit}`}
+        </AppText>
+      </AppText>
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** The current month's totals are in the summary card, so its header leaves them out. */
+export function MonthHeader({ month, todayMs }: { month: SessionMonth; todayMs: number }) {
+  const { startMs, totals } = month;
+  const { distance, time } = useFormattedTotals(totals);
+  const summary = [
+    formatCount(totals.sessionCount, 'session'),
+    joinMeasurement(distance),
+    joinMeasurement(time),
+  ].join(' · ');
+  return (
+    <View style={styles.header}>
+      <AppText role="heading" variant="label" color="secondaryText">
+        {format(startMs, isSameYear(startMs, todayMs) ? 'MMMM' : 'MMMM yyyy')}
+      </AppText>
+      {!isSameMonth(startMs, todayMs) && (
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
+          {summary}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});
