@@ -6,6 +6,7 @@ import { createApplication } from '@/application';
 import { localApi } from '@/store/localApi';
 
 import { createTestDevice } from './testDevice';
+import { signInAs } from './testServer';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -26,11 +27,14 @@ afterEach(() => {
 
 /**
  * Launches the real routes on a test device, and resolves once a screen is shown. The app starts
- * as a guest unless `prepare` signs in or `isGuest` is false.
+ * as a guest unless `auth` or `prepare` signs in, or `isGuest` is false. For a signed-in app:
+ * `server = await startTestServer()`, then `renderApp({ server, auth: server.seed.addUser() })`.
  */
 export async function renderApp({
   path = '/',
-  device = createTestDevice(),
+  server = undefined,
+  auth = undefined,
+  device = createTestDevice(server),
   isGuest = true,
   prepare = async (_services) => {},
 } = {}) {
@@ -41,12 +45,13 @@ export async function renderApp({
   stores.push(store);
   device.location.defineTask(services.handleFixes);
   await services.ensureRestored();
+  if (auth) await signInAs(services, auth);
   await prepare(services);
   if (isGuest && services.account.getUserId() === null) await services.account.continueAsGuest();
 
   render(<Root />);
   await screen.findAllByRole('heading');
-  return { device, services, store };
+  return { device, services, store, server };
 }
 
 /** Waits for an enabled control, then presses it. */
