@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { RecordingBar } from '../track/RecordingBar';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { Banner } from './Banner';
@@ -25,7 +26,7 @@ interface ScreenProps {
 }
 
 /** The root of every screen past sign-in. It reserves the top inset; content keeps the bottom one. */
-export function Screen({ title, navigation = 'back', actions, children }: ScreenProps) {
+export function Screen({ title, navigation = 'back', actions, hasRecordingBar = true, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -44,6 +45,7 @@ export function Screen({ title, navigation = 'back', actions, children }: Screen
         {actions}
         <SportChip />
       </View>
+      {hasRecordingBar && <RecordingBar />}
       <SignInAgainBanner />
       {children}
     </View>

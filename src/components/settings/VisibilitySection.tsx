@@ -6,10 +6,11 @@ import { useSettings } from '@/hooks/useSettings';
 
 import { ListRow } from '../common/ListRow';
 import type { Option } from '../common/OptionList';
+import { LastKnownPositionRow } from '../track/LastKnownPositionRow';
 import { ChoiceRow } from './ChoiceRow';
 import { SettingsSection } from './SettingsSection';
 
-const VISIBILITY_OPTIONS: Option<LiveVisibility>[] = [
+export const VISIBILITY_OPTIONS: Option<LiveVisibility>[] = [
   { value: 'everyone', label: 'Everyone', description: 'Any rider with a Gustline account' },
   { value: 'friends', label: 'Friends', description: 'Riders you follow who follow you back' },
 ];
@@ -46,6 +47,7 @@ export function VisibilitySection() {
           onPress={() => runDetached(device.sharing.shareText(`Follow me live: ${followUrl}`))}
         />
       )}
+      <LastKnownPositionRow />
       <ListRow
         title="Blocked riders"
         icon="ban-outline"

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useLaunch } from '@/hooks/useLaunch';
 import { ThemeContext } from '@/hooks/useTheme';
 
+import { BatteryWatcher } from '../track/BatteryWatcher';
 import { ToastHost } from './ToastHost';
 
 void SplashScreen.preventAutoHideAsync();
@@ -42,6 +43,7 @@ export function AppShell({ children }: { children: ReactNode }) {
         <GestureHandlerRootView style={styles.root}>
           <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
           {children}
+          <BatteryWatcher />
           <ToastHost />
         </GestureHandlerRootView>
       </ThemeProvider>

@@ -22,7 +22,7 @@ export function getSequenceNumber({ statistics }: Recording): number {
 export function createPositionSnapshot(recording: Recording): PositionSnapshot | null {
   const { session, lastPoint, currentValues, statistics } = recording;
   if (!lastPoint) return null;
-  const { pointCount: _pointCount, movingTimeS: _movingTimeS, ...totals } = statistics;
+  const { avgSpeedMs, distanceM, ascentM, descentM, maxSpeedMs, maxAltM, maxClimbMs } = statistics;
   const { timestampMs, lat, lon, accuracyM } = lastPoint;
   return {
     sessionId: session.id,
@@ -34,7 +34,13 @@ export function createPositionSnapshot(recording: Recording): PositionSnapshot |
     lon,
     accuracyM,
     ...currentValues,
-    ...totals,
+    avgSpeedMs,
+    distanceM,
+    ascentM,
+    descentM,
+    maxSpeedMs,
+    maxAltM,
+    maxClimbMs,
   };
 }
 

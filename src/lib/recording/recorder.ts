@@ -79,7 +79,7 @@ export class Recorder {
       if (points.length === 0) return 0;
 
       await this.storePoints(buffer, points);
-      buffer.addPoints(points);
+      buffer.addPoints(points, this.dependencies.device.clock.getTimeMs());
       this.setBuffer(buffer);
       return points.length;
     });

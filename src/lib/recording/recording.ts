@@ -8,9 +8,11 @@ import type { DisplayTrack } from './displayTrack';
 export interface Recording {
   session: Pick<LocalSession, 'id' | 'sport' | 'startedAtMs'>;
   statistics: SessionStatistics;
-  /** As of `lastPoint`. Screens use `getFreshValues`. */
+  /** As of `lastPoint`. */
   currentValues: CurrentValues;
   lastPoint: TrackPoint | null;
+  /** The phone's time after which the current speed and climb are unknown. */
+  valuesExpireAtMs: number;
   track: DisplayTrack;
   /** Found stale at launch. Nothing is recorded or published until the user continues it. */
   isInterrupted: boolean;
@@ -18,13 +20,6 @@ export interface Recording {
   hasUnsavedPoints: boolean;
 }
 
-/** After this long without a point, the current speed and climb are unknown. */
-export const CURRENT_VALUE_LIFETIME_MS = 15_000;
-
 export function getLastActivityMs({ lastPoint, session }: Recording): number {
   return lastPoint?.timestampMs ?? session.startedAtMs;
-}
-
-export function getFreshValues({ currentValues }: Recording, isStale: boolean): CurrentValues {
-  return isStale ? { ...currentValues, speedMs: null, climbMs: null } : currentValues;
 }

@@ -1,0 +1,128 @@
+import { useRouter } from 'expo-router';
+import { View } from 'react-native';
+
+import { RIDER_STATUSES } from '@/constants/riderStatuses';
+import { radii, spacing, touchTargets } from '@/constants/theme';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { useUserId } from '@/hooks/useUserId';
+import {
+  selectIsInterrupted,
+  selectIsLive,
+  selectRunningLiveSession,
+  selectRunningRiderStatus,
+} from '@/store/trackingSelectors';
+
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Pill } from '../common/Pill';
+import { Toggle } from '../common/Toggle';
+import { Touchable } from '../common/Touchable';
+
+/** Switching off is always possible. */
+export function LiveToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }) {
+  const styles = useStyles();
+  const canGoLive = useAppSelector((state) => {
+    const { account, isOnline } = state.services;
+    const isAuthorized = account.user !== null && !account.isTokenRejected;
+    const isReplaced = selectRunningLiveSession(state)?.isReplaced;
+    return isAuthorized && isOnline && !isReplaced && !selectIsInterrupted(state);
+  });
+  return (
+    <View style={styles.toggleSurface}>
+      <Touchable
+        role="switch"
+        aria-label="Live"
+        aria-checked={isOn}
+        disabled={!isOn && !canGoLive}
+        onPress={() => onPress()}
+        style={styles.toggle}
+      >
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          Live
+        </AppText>
+        <Toggle isOn={isOn} />
+      </Touchable>
+    </View>
+  );
+}
+
+interface LiveActionsProps {
+  /** Live was switched on before Start. */
+  isArmed: boolean;
+  onOpenRiderStatus(): void;
+}
+
+/** Below the toggle: why it is disabled, or what a live rider can do. */
+export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
+  const styles = useStyles();
+  const router = useRouter();
+  const isGuest = useUserId() === null;
+  const isOnline = useAppSelector((state) => state.services.isOnline);
+  const isLive = useAppSelector(selectIsLive);
+  const riderStatus = useAppSelector(selectRunningRiderStatus);
+
+  if (isGuest) {
+    return (
+      <Touchable onPress={() => router.push('/sign-in')} style={styles.pillButton}>
+        <Pill icon="log-in-outline" color="accent" label="Sign in to go live" />
+      </Touchable>
+    );
+  }
+  if (isLive) {
+    const { ownLabel, icon, color } = RIDER_STATUSES[riderStatus];
+    return (
+      <>
+        <ShareLinkButton />
+        <Touchable
+          aria-label={`Your status: ${ownLabel}`}
+          onPress={() => onOpenRiderStatus()}
+          style={styles.pillButton}
+        >
+          <Pill icon={icon} color={color} label={ownLabel} style={styles.statusPill} />
+        </Touchable>
+      </>
+    );
+  }
+  if (isArmed) {
+    return (
+      <>
+        <ShareLinkButton />
+        <Pill icon="radio-outline" color="accent" label="Goes live at Start" />
+      </>
+    );
+  }
+  return isOnline ? null : <Pill icon="cloud-offline-outline" label="Live needs a connection" />;
+}
+
+function ShareLinkButton() {
+  const { device, runDetached } = useServices();
+  const followUrl = useAppSelector(({ services: { settings } }) =>
+    settings.publicFollow ? settings.followUrl : null,
+  );
+  if (followUrl === null) return null;
+  return (
+    <IconButton
+      icon="share-outline"
+      label="Share follow link"
+      onPress={() =>
+        runDetached(device.sharing.shareText(`Follow me live on Gustline: ${followUrl}`))
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toggleSurface: { borderRadius: radii.full, backgroundColor: colors.raised },
+  toggle: {
+    minHeight: touchTargets.regular,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: 10,
+  },
+  pillButton: { minHeight: touchTargets.regular, flexShrink: 1, justifyContent: 'center' },
+  statusPill: { minHeight: touchTargets.regular, paddingHorizontal: spacing.lg },
+}));

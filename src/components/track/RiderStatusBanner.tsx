@@ -1,0 +1,33 @@
+import { RIDER_STATUSES } from '@/constants/riderStatuses';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useHasExpired } from '@/hooks/useHasExpired';
+import { LAST_POSITION_LIFETIME_MS, type StatusDelivery } from '@/lib/live/liveSession';
+import { selectOwnLiveSession } from '@/store/trackingSelectors';
+
+import { Banner } from '../common/Banner';
+
+const DELIVERY_LABELS: Record<StatusDelivery, string> = {
+  pending: 'not sent yet',
+  delivered: 'visible to friends',
+  failed: 'could not be sent',
+};
+
+/** The rider's own call for a pickup or for help. It stays after Stop, as long as friends see it. */
+export function RiderStatusBanner({ onChange }: { onChange?(): void }) {
+  const liveSession = useAppSelector(selectOwnLiveSession);
+  const endedAtMs = liveSession?.finalPosition?.timestampMs;
+  const isOutdated = useHasExpired((endedAtMs ?? -Infinity) + LAST_POSITION_LIFETIME_MS);
+  if (!liveSession || liveSession.riderStatus === 'ok') return null;
+  if (!liveSession.isEnabled && isOutdated) return null;
+
+  const { ownLabel, icon, color } = RIDER_STATUSES[liveSession.riderStatus];
+  return (
+    <Banner
+      tone={color}
+      icon={icon}
+      title={ownLabel}
+      message={DELIVERY_LABELS[liveSession.statusDelivery]}
+      action={onChange && { label: 'Change', onPress: onChange }}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import type { RiderStatus } from '@/api/generated';
+import { RIDER_STATUSES } from '@/constants/riderStatuses';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useServices } from '@/hooks/useServices';
+import type { LiveSession } from '@/lib/live/liveSession';
+import { selectOwnLiveSession } from '@/store/trackingSelectors';
+
+import { AppText } from '../../common/AppText';
+import { Banner } from '../../common/Banner';
+import { Button } from '../../common/Button';
+import { Icon } from '../../common/Icon';
+import { OptionList } from '../../common/OptionList';
+
+const STATUS_OPTIONS = (Object.keys(RIDER_STATUSES) as RiderStatus[]).map((value) => {
+  const { ownLabel, icon, color } = RIDER_STATUSES[value];
+  return { value, label: ownLabel, leading: <Icon name={icon} size={26} color={color} /> };
+});
+
+function DeliveryBanner({ riderStatus, statusDelivery, isEnabled }: LiveSession) {
+  if (statusDelivery === 'failed') {
+    return <Banner tone="danger" title="Not sent" message="call or send your position instead" />;
+  }
+  if (statusDelivery === 'pending') {
+    // Without a recording there is no location task to retry in the background.
+    const message = isEnabled ? 'Gustline keeps trying' : 'keep Gustline open to retry';
+    return <Banner icon="time-outline" title="Not sent yet" message={message} />;
+  }
+  if (riderStatus === 'ok' && !isEnabled) {
+    return <Banner tone="success" title="Sent" message="your position is no longer visible" />;
+  }
+  if (riderStatus === 'ok') return null;
+  return <Banner tone="success" title="Sent" message="visible to your friends" />;
+}
+
+export function RiderStatusStep() {
+  const { device, livePublisher, runDetached } = useServices();
+  const liveSession = useAppSelector(selectOwnLiveSession);
+  if (!liveSession) return null;
+
+  const selectStatus = (riderStatus: RiderStatus) => {
+    device.system.playHaptic('impact');
+    runDetached(livePublisher.setRiderStatus(riderStatus));
+  };
+  // After the end of live, OK removes the position, and a status needs one.
+  const canChangeStatus = liveSession.isEnabled || liveSession.riderStatus !== 'ok';
+  return (
+    <>
+      {canChangeStatus && (
+        <OptionList
+          options={STATUS_OPTIONS}
+          selectedValue={liveSession.riderStatus}
+          onSelect={selectStatus}
+        />
+      )}
+      <DeliveryBanner {...liveSession} />
+      <AppText variant="caption" color="secondaryText">
+        <AppText variant="captionStrong">No rescue service is alerted.</AppText> Friends see your
+        status only when they open Gustline or your follow link.
+      </AppText>
+    </>
+  );
+}
+
+interface StatusCheckStepProps {
+  cancelLabel: string;
+  onProceed(): void;
+  onClose(): void;
+}
+
+/** Asked before Live ends while the rider's status is not OK. */
+export function StatusCheckStep({ cancelLabel, onProceed, onClose }: StatusCheckStepProps) {
+  const { livePublisher, runDetached } = useServices();
+  const proceedAsOk = () => {
+    runDetached(livePublisher.setRiderStatus('ok'));
+    onProceed();
+  };
+  return (
+    <>
+      <AppText color="secondaryText">
+        Your position will stop updating. Friends and your follow link can keep the last one, with
+        your status, for 24 hours or until you say that you are OK.
+      </AppText>
+      <Button label="Keep my position visible" onPress={onProceed} />
+      <Button label="I'm OK now" variant="secondary" onPress={proceedAsOk} />
+      <Button label={cancelLabel} variant="plain" onPress={onClose} />
+    </>
+  );
+}
