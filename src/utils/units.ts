@@ -25,8 +25,8 @@ interface DisplayUnit {
 
 export const UNKNOWN_VALUE = '–';
 export const METRES_PER_NAUTICAL_MILE = 1852;
-const METRES_PER_MILE = 1609.344;
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
 
 const KNOTS = { symbol: 'kn', siSize: METRES_PER_NAUTICAL_MILE / 3600, decimalCount: 1 };
 const PERCENT = { symbol: '%', siSize: 1, decimalCount: 0 };

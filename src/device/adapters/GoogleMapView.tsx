@@ -2,10 +2,10 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
+import { createMapStyle } from '@/constants/mapStyle';
 import type { MapViewProps } from '../mapView';
 import { GoogleMapMarker, GoogleMapPolyline } from './GoogleMapOverlays';
 import { fromNativeRegion, toCorners, toNativeRegion } from './mapGeometry';
-import { createMapStyle } from './mapStyle';
 
 export function GoogleMapView({
   theme,

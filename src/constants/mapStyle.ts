@@ -1,6 +1,6 @@
 import type { MapStyleElement } from 'react-native-maps';
 
-import type { ThemeColors } from '@/constants/theme';
+import type { ThemeColors } from './theme';
 
 const HIDDEN = [{ visibility: 'off' }];
 
