@@ -3,6 +3,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   storage_failure: 'This phone’s storage could not be read.',
   invalid_credentials: 'That e-mail and password don’t match.',
   duplicate_email: 'An account with this e-mail already exists.',
+  account_suspended: 'This account is suspended.',
+  invalid_reset_code: 'That code is wrong or has expired.',
+  validation_failed: 'That wasn’t accepted. Please check it.',
+  service_unavailable: 'This isn’t available right now. Please try again later.',
   wrong_password: 'That password is not correct.',
 };
 

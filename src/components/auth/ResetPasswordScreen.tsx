@@ -72,8 +72,7 @@ function ConfirmStep({ email, onRestart }: { email: string; onRestart(): void })
         name="code"
         label="Code"
         autoComplete="one-time-code"
-        autoCapitalize="characters"
-        autoCorrect={false}
+        inputMode="numeric"
         {...createNextKeyProps(() => form.setFocus('newPassword'))}
       />
       <FormField

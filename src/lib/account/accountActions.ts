@@ -61,7 +61,12 @@ export async function changePassword(
   });
 }
 
+function assertNotRecording({ recorder }: AppServices): void {
+  if (recorder.state.get()) throw new Error('The account cannot change during a recording');
+}
+
 export async function signOut(services: AppServices): Promise<void> {
+  assertNotRecording(services);
   await services.account.signOut();
   await services.settings.clearAccountSettings();
   services.runDetached(services.synchronize());
@@ -70,6 +75,7 @@ export async function signOut(services: AppServices): Promise<void> {
 export async function deleteAccount(services: AppServices, password: string): Promise<void> {
   const ownerId = services.account.getUserId();
   if (ownerId === null) return;
+  assertNotRecording(services);
   await services.account.sendRequest(ownerId, {
     method: 'DELETE',
     url: '/me',
@@ -77,6 +83,7 @@ export async function deleteAccount(services: AppServices, password: string): Pr
     timeout: AUTHENTICATION_TIMEOUT_MS,
   });
   await services.requestQueue.cancelRequests(ownerId, null);
+  await services.sessionLibrary.deleteOwnerData(ownerId);
   await services.sessionLibrary.deleteOwnerData(ownerId);
   await signOut(services);
 }

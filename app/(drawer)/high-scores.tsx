@@ -1,0 +1,1 @@
+export { HighScoresScreen as default } from '@/components/scores/HighScoresScreen';

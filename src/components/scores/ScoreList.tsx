@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useListScoresQuery, type HighScoreEntry, type ListScoresApiArg } from '@/api/generated';
+import { spacing } from '@/constants/theme';
+import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { useUserId } from '@/hooks/useUserId';
+
+import { Button } from '../common/Button';
+import { ErrorView } from '../common/ErrorView';
+import { RefreshFailureBanner } from '../common/RefreshFailureBanner';
+import { SkeletonList } from '../common/Skeleton';
+import { StateView } from '../common/StateView';
+import { ScoreRow } from './ScoreRow';
+
+export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
+  const styles = useStyles();
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const userId = useUserId();
+  const [selectedEntry, setSelectedEntry] = useState<HighScoreEntry | null>(null);
+  // Subscribing again on each visit fetches again, so a new upload or deletion shows.
+  const { currentData, error, refetch } = useListScoresQuery(filters, {
+    skip: !useIsScreenActive(),
+  });
+
+  if (!currentData) {
+    if (error) return <ErrorView error={error} subject="high scores" onRetry={refetch} />;
+    return <SkeletonList />;
+  }
+
+  const { entries, ownBest } = currentData;
+  const openEntry = (entry: HighScoreEntry) =>
+    entry.userId === userId ? router.push(`/session/${entry.sessionId}`) : setSelectedEntry(entry);
+
+  return (
+    <>
+      <RefreshFailureBanner error={error} onRetry={refetch} />
+      {entries.length === 0 ? (
+        <StateView
+          icon="trophy-outline"
+          title="No scores yet"
+          message="Upload a session and first place is yours."
+        >
+          <Button label="My Sessions" onPress={() => router.navigate('/sessions')} />
+        </StateView>
+      ) : (
+        <FlashList
+          key={JSON.stringify(filters)}
+          data={entries}
+          keyExtractor={(entry) => entry.sessionId}
+          renderItem={({ item }) => <ScoreRow entry={item} onPress={openEntry} />}
+          ItemSeparatorComponent={Separator}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: ownBest ? 0 : insets.bottom }}
+        />
+      )}
+      {ownBest && (
+        <View style={[styles.ownBest, { paddingBottom: insets.bottom }]}>
+          <ScoreRow entry={ownBest} isPinned onPress={openEntry} />
+        </View>
+      )}
+    </>
+  );
+}
+
+function Separator() {
+  return <View style={useStyles().separator} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  separator: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+  ownBest: { borderTopWidth: 1, borderTopColor: colors.accent, backgroundColor: colors.card },
+}));
