@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,10 +23,13 @@ export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
   const insets = useSafeAreaInsets();
   const userId = useUserId();
   const [selectedEntry, setSelectedEntry] = useState<HighScoreEntry | null>(null);
-  // Subscribing again on each visit fetches again, so a new upload or deletion shows.
-  const { currentData, error, refetch } = useListScoresQuery(filters, {
-    skip: !useIsScreenActive(),
-  });
+  const { currentData, error, refetch } = useListScoresQuery(filters);
+  const isActive = useIsScreenActive();
+
+  // The drawer keeps this screen mounted, and an upload or deletion may have happened meanwhile.
+  useEffect(() => {
+    if (isActive) void refetch();
+  }, [isActive, refetch]);
 
   if (!currentData) {
     if (error) return <ErrorView error={error} subject="high scores" onRetry={refetch} />;
