@@ -6,6 +6,8 @@ export interface LiveTrack {
   points: readonly (TrackPoint & { sequenceNumber: number })[];
 }
 
+export const NO_TRACK_POINTS: LiveTrack['points'] = [];
+
 export interface TrackCursor {
   sessionId?: string;
   afterSequenceNumber?: number;

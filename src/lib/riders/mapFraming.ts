@@ -7,7 +7,7 @@ import {
 } from '@/utils/geodesy';
 
 const NEARBY_RADIUS_M = 5000;
-const NEIGHBOURHOOD_SPAN_M = 3000;
+const NEIGHBOURHOOD_SPAN_M = 2000;
 const MIN_ZOOM_FACTOR = 1.5;
 // A marker extends sideways from its position, so a fitted region needs room for it.
 const MARKER_MARGIN_FACTOR = 1.4;
@@ -17,15 +17,29 @@ export function frameRiders(riders: readonly Coordinate[]): MapRegion {
   return { ...region, lonSpanDeg: Math.min(360, region.lonSpanDeg * MARKER_MARGIN_FACTOR) };
 }
 
-/** The region around `centre`, fitted to the riders near it when there are any. */
-export function frameNeighbourhood(centre: Coordinate, riders: readonly Coordinate[]): MapRegion {
-  const nearbyRiders = riders.filter((rider) => {
-    const distanceM = computeDistanceM(centre, rider);
-    return distanceM > 0 && distanceM <= NEARBY_RADIUS_M;
-  });
-  return nearbyRiders.length > 0
-    ? frameRiders([centre, ...nearbyRiders])
-    : createRegionAround(centre, NEIGHBOURHOOD_SPAN_M);
+/** The first view: the viewer with the riders nearby, or else with the nearest one. */
+export function frameOverview(
+  ownPosition: Coordinate | null,
+  riders: readonly Coordinate[],
+): MapRegion {
+  if (!ownPosition) return frameRiders(riders);
+  const nearestRider = findNearestRider(ownPosition, riders);
+  if (!nearestRider) return frameNeighbourhood(ownPosition);
+  const nearbyRiders = riders.filter(
+    (rider) => computeDistanceM(ownPosition, rider) <= NEARBY_RADIUS_M,
+  );
+  return frameRiders([ownPosition, nearestRider, ...nearbyRiders]);
+}
+
+export function frameNeighbourhood(centre: Coordinate): MapRegion {
+  return createRegionAround(centre, NEIGHBOURHOOD_SPAN_M);
+}
+
+export function findNearestRider(
+  origin: Coordinate,
+  riders: readonly Coordinate[],
+): Coordinate | undefined {
+  return [...riders].sort((a, b) => computeDistanceM(origin, a) - computeDistanceM(origin, b))[0];
 }
 
 /** The region that spreads a cluster out, or null when the map is already about that close. */

@@ -17,6 +17,11 @@ export function formatBearing(bearingDeg: number): string {
   return `${wholeDegrees}° ${COMPASS_POINTS[Math.round(wholeDegrees / 45) % COMPASS_POINTS.length]}`;
 }
 
+/** "2 o’clock" for 60° to the right. */
+export function formatClockDirection(angleDeg: number): string {
+  return `${Math.round(normalizeBearing(angleDeg) / 30) || 12} o’clock`;
+}
+
 /** The direction that the top of the screen stands for. */
 export interface Orientation {
   source: 'compass' | 'course' | 'north';

@@ -34,6 +34,11 @@ export function omitStaleValues(rider: Rider, nowMs: number): Rider {
   return isSilent(rider, nowMs) ? { ...rider, speedMs: null, climbMs: null } : rider;
 }
 
+/** The server tells the rider status to friends only; a viewer counts as their own friend. */
+export function isFriend({ riderStatus }: LivePosition): boolean {
+  return riderStatus !== null;
+}
+
 export type AssistanceStatus = 'needs_pickup' | 'needs_help';
 
 /** Null when the rider is OK, or when the viewer may not see the status. */
@@ -41,13 +46,18 @@ export function getAssistanceStatus({ riderStatus }: LivePosition): AssistanceSt
   return riderStatus === 'needs_help' || riderStatus === 'needs_pickup' ? riderStatus : null;
 }
 
-/** The riders who ask for assistance, help before pickup. A rider's first entry decides. */
-export function selectRidersNeedingAssistance(riders: readonly Rider[]): Rider[] {
+/** Keeps the first entry of each rider. */
+export function dedupeRiders(riders: readonly Rider[]): Rider[] {
   const ridersById = new Map<string, Rider>();
   for (const rider of riders) {
     if (!ridersById.has(rider.userId)) ridersById.set(rider.userId, rider);
   }
-  const uniqueRiders = [...ridersById.values()];
+  return [...ridersById.values()];
+}
+
+/** The riders who ask for assistance, help before pickup. A rider's first entry decides. */
+export function selectRidersNeedingAssistance(riders: readonly Rider[]): Rider[] {
+  const uniqueRiders = dedupeRiders(riders);
   return [
     ...uniqueRiders.filter((rider) => rider.riderStatus === 'needs_help'),
     ...uniqueRiders.filter((rider) => rider.riderStatus === 'needs_pickup'),

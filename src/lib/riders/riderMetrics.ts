@@ -1,7 +1,7 @@
 import type { Sport } from '@/api/generated';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
-import { formatMeasurement, type Measurement, type UnitPreferences } from '@/utils/units';
+import { formatMeasurement, type UnitPreferences } from '@/utils/units';
 
 // prettier-ignore
 const SPEED_FIRST = [
@@ -36,8 +36,8 @@ export function listRiderMetrics(sport: Sport): readonly RiderMetric[] {
 
 export interface ComparisonRow {
   metric: RiderMetric;
-  own: Measurement;
-  other: Measurement;
+  own: number | null;
+  other: number | null;
   /** Null when a value is unknown or both read the same on screen. */
   leader: 'own' | 'other' | null;
 }
@@ -49,13 +49,13 @@ export function compareRiders(
   preferences: UnitPreferences,
 ): ComparisonRow[] {
   return listRiderMetrics(sport).map((metric) => {
-    const ownValue = ownValues[metric];
-    const otherValue = otherValues[metric];
-    const own = formatMeasurement(METRICS[metric].quantity, ownValue, preferences);
-    const other = formatMeasurement(METRICS[metric].quantity, otherValue, preferences);
-    if (ownValue === null || otherValue === null || own.value === other.value) {
+    const own = ownValues[metric];
+    const other = otherValues[metric];
+    const formatValue = (value: number) =>
+      formatMeasurement(METRICS[metric].quantity, value, preferences).value;
+    if (own === null || other === null || formatValue(own) === formatValue(other)) {
       return { metric, own, other, leader: null };
     }
-    return { metric, own, other, leader: ownValue > otherValue ? 'own' : 'other' };
+    return { metric, own, other, leader: own > other ? 'own' : 'other' };
   });
 }

@@ -9,8 +9,12 @@ const near = buildRider({ userId: 'near', ...offsetCoordinate(LAKE, 0, 100) });
 const silent = buildRider({ userId: 'silent', fixTimeMs: FIX_TIME_MS - 90_000 });
 
 describe('orderRiders', () => {
-  it('keeps the order of the server', () => {
-    expect(orderRiders([far, near], 'speed', LAKE, FIX_TIME_MS)).toEqual([far, near]);
+  it('puts the highest value first and an unknown one last', () => {
+    const riders = [null, -2, 3].map((climbMs) => buildRider({ climbMs }));
+
+    const orderedRiders = orderRiders(riders, 'climb', null, FIX_TIME_MS);
+
+    expect(orderedRiders.map((rider) => rider.climbMs)).toEqual([3, -2, null]);
   });
 
   it('sorts by exact distance for proximity', () => {

@@ -1,11 +1,32 @@
 import type { LiveSort } from '@/api/generated';
 import { type Coordinate, computeDistanceM } from '@/utils/geodesy';
+import type { Quantity } from '@/utils/units';
 
 import { isSilent, type Rider } from './rider';
+import type { RiderMetric } from './riderMetrics';
+
+export const LIVE_SORTS = {
+  proximity: { label: 'Distance from me', quantity: 'range', metric: null },
+  altitude: { label: 'Altitude', quantity: 'altitude', metric: 'altM' },
+  climb: { label: 'Climb rate', quantity: 'signedClimb', metric: 'climbMs' },
+  speed: { label: 'Speed', quantity: 'speed', metric: 'speedMs' },
+  max_speed: { label: 'Max speed', quantity: 'speed', metric: 'maxSpeedMs' },
+  session_distance: { label: 'Session distance', quantity: 'distance', metric: 'distanceM' },
+} satisfies Record<LiveSort, { label: string; quantity: Quantity; metric: RiderMetric | null }>;
+
+export function getSortValue(
+  rider: Rider,
+  sort: LiveSort,
+  ownPosition: Coordinate | null,
+): number | null {
+  const { metric } = LIVE_SORTS[sort];
+  if (metric) return rider[metric];
+  return ownPosition && computeDistanceM(ownPosition, rider);
+}
 
 /**
- * Refines the server's order: silent riders go last, and `proximity` uses the exact position, which
- * the server does not get.
+ * The server selects the top riders. Sorting them again uses the exact position, which the server
+ * does not get, puts silent riders last, and works on the last data when offline.
  */
 export function orderRiders(
   riders: readonly Rider[],
@@ -13,14 +34,13 @@ export function orderRiders(
   ownPosition: Coordinate | null,
   nowMs: number,
 ): Rider[] {
-  const sortedRiders =
-    sort === 'proximity' && ownPosition
-      ? [...riders].sort(
-          (a, b) => computeDistanceM(ownPosition, a) - computeDistanceM(ownPosition, b),
-        )
-      : riders;
-  return [
-    ...sortedRiders.filter((rider) => !isSilent(rider, nowMs)),
-    ...sortedRiders.filter((rider) => isSilent(rider, nowMs)),
-  ];
+  const direction = sort === 'proximity' ? 1 : -1;
+  return riders
+    .map((rider) => {
+      const value = getSortValue(rider, sort, ownPosition);
+      const rank = value === null ? Number.MAX_SAFE_INTEGER : value * direction;
+      return { rider, rank, group: Number(isSilent(rider, nowMs)) };
+    })
+    .sort((a, b) => a.group - b.group || a.rank - b.rank)
+    .map(({ rider }) => rider);
 }

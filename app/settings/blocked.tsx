@@ -1,0 +1,1 @@
+export { BlockedRidersScreen as default } from '@/components/friends/BlockedRidersScreen';

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { UserSummary } from '@/api/generated';
+import { AppText } from '@/components/common/AppText';
+import { Chip } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { spacing } from '@/constants/theme';
+import { describeRelation } from '@/lib/riders/relation';
+
+import { FollowSheet } from './FollowSheet';
+import { RiderActionsSheet } from './RiderActionsSheet';
+import { UserRow } from './UserRow';
+
+interface UserListProps {
+  users: readonly UserSummary[];
+  emptyMessage: string;
+  header?: ReactElement;
+  /** Offers remove, report and block in place of Unfollow. */
+  isFollowerList?: boolean;
+}
+
+/** Users with the follow action that fits each. A row opens Rider Detail. */
+export function UserList({ users, emptyMessage, header, isFollowerList = false }: UserListProps) {
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const [sheet, setSheet] = useState<{ kind: 'follow' | 'actions'; user: UserSummary } | null>(
+    null,
+  );
+  const closeSheet = () => setSheet(null);
+
+  const renderUser = ({ item: user }: { item: UserSummary }) => {
+    const followLabel = user.isFollower ? 'Follow back' : 'Follow';
+    return (
+      <UserRow
+        name={user.displayName}
+        description={describeRelation(user)}
+        onPress={() => router.push(`/rider/${user.id}`)}
+      >
+        {!(isFollowerList && user.isFollowing) && (
+          <Chip
+            label={user.isFollowing ? 'Unfollow' : followLabel}
+            isSelected={!user.isFollowing}
+            onPress={() => setSheet({ kind: 'follow', user })}
+          />
+        )}
+        {isFollowerList && (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`More for ${user.displayName}`}
+            variant="plain"
+            color="secondaryText"
+            onPress={() => setSheet({ kind: 'actions', user })}
+          />
+        )}
+      </UserRow>
+    );
+  };
+
+  return (
+    <>
+      <FlashList
+        data={users}
+        keyExtractor={(user) => user.id}
+        renderItem={renderUser}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: insets.bottom + spacing.lg,
+        }}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <AppText color="secondaryText" style={styles.empty}>
+            {emptyMessage}
+          </AppText>
+        }
+      />
+      {sheet?.kind === 'follow' && <FollowSheet user={sheet.user} onClose={closeSheet} />}
+      {sheet?.kind === 'actions' && <RiderActionsSheet user={sheet.user} onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ empty: { padding: spacing.xl, textAlign: 'center' } });

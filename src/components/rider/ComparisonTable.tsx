@@ -1,0 +1,111 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { MeasurementText } from '@/components/common/MeasurementText';
+import { METRICS } from '@/constants/metrics';
+import { type ColorRole, radii, spacing } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
+import type { ComparisonRow } from '@/lib/riders/riderMetrics';
+import { joinDetails } from '@/lib/riders/riderText';
+import { formatMeasurement, joinMeasurement } from '@/utils/units';
+
+type Side = 'own' | 'other';
+
+/** Also the colours of the two tracks. */
+export const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
+
+interface ComparisonTableProps {
+  rows: readonly ComparisonRow[];
+  otherName: string;
+}
+
+export function ComparisonTable({ rows, otherName }: ComparisonTableProps) {
+  const styles = useStyles();
+  const countLeads = (side: Side) => rows.filter((row) => row.leader === side).length;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <SideName side="own" name="You" />
+        <AppText
+          variant="numeralSmall"
+          aria-label={`You lead in ${countLeads('own')}, ${otherName} in ${countLeads('other')}`}
+        >
+          {countLeads('own')} : {countLeads('other')}
+        </AppText>
+        <SideName side="other" name={otherName} />
+      </View>
+      {rows.map((row) => (
+        <Row key={row.metric} row={row} otherName={otherName} />
+      ))}
+    </Card>
+  );
+}
+
+function SideName({ side, name }: { side: Side; name: string }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.side, side === 'other' && styles.reversed]}>
+      <View style={[styles.swatch, { backgroundColor: colors[SIDE_COLORS[side]] }]} />
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
+function Row({ row, otherName }: { row: ComparisonRow; otherName: string }) {
+  const styles = useStyles();
+  const preferences = useUnitPreferences();
+  const { label, quantity } = METRICS[row.metric];
+  const formatSide = (side: Side) =>
+    joinMeasurement(formatMeasurement(quantity, row[side], preferences));
+  const spokenParts = [
+    `${label}: you ${formatSide('own')}`,
+    `${otherName} ${formatSide('other')}`,
+    row.leader && (row.leader === 'own' ? 'you lead' : `${otherName} leads`),
+  ];
+
+  const renderSide = (side: Side) => (
+    <View style={[styles.side, side === 'other' && styles.reversed]}>
+      <MeasurementText
+        quantity={quantity}
+        value={row[side]}
+        variant="numeralSmall"
+        color={row.leader === side ? SIDE_COLORS[side] : 'text'}
+        style={styles.shrinking}
+      />
+      {row.leader === side && <Icon name="caret-up" size={12} color={SIDE_COLORS[side]} />}
+    </View>
+  );
+
+  return (
+    <View accessible aria-label={joinDetails(spokenParts, ', ')} style={styles.row}>
+      {renderSide('own')}
+      <AppText variant="label" color="secondaryText" style={styles.label}>
+        {label}
+      </AppText>
+      {renderSide('other')}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: 42,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  reversed: { flexDirection: 'row-reverse' },
+  shrinking: { flexShrink: 1 },
+  swatch: { width: 14, height: 4, borderRadius: radii.full },
+  label: { maxWidth: '30%', textAlign: 'center' },
+}));
