@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { SEEDED_PASSWORD } from '../../../dev/fake-server/requestBodies';
-import { fillField, openDrawerScreen, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  openDrawerScreen,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { setNetworkOnline, startTestServer } from '../../../dev/testing/testServer';
 
 const EMAIL = 'mara@example.com';

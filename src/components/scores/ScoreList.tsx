@@ -15,6 +15,7 @@ import { ErrorView } from '../common/ErrorView';
 import { RefreshFailureBanner } from '../common/RefreshFailureBanner';
 import { SkeletonList } from '../common/Skeleton';
 import { StateView } from '../common/StateView';
+import { RiderActionsSheet } from '../friends/RiderActionsSheet';
 import { ScoreRow } from './ScoreRow';
 
 export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
@@ -66,6 +67,14 @@ export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
         <View style={[styles.ownBest, { paddingBottom: insets.bottom }]}>
           <ScoreRow entry={ownBest} isPinned onPress={openEntry} />
         </View>
+      )}
+      {selectedEntry && (
+        <RiderActionsSheet
+          user={{ id: selectedEntry.userId, displayName: selectedEntry.displayName }}
+          sessionId={selectedEntry.sessionId}
+          onViewRider={() => router.push(`/rider/${selectedEntry.userId}`)}
+          onClose={() => setSelectedEntry(null)}
+        />
       )}
     </>
   );

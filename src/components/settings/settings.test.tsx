@@ -94,9 +94,9 @@ test('revokes the token at sign-out', async () => {
 });
 
 test('refuses sign-out while recording', async () => {
-  const { services } = await openSettings();
+  const { services, auth } = await openSettings();
 
-  await services.recorder.start();
+  await services.recorder.startRecording('kite', auth.user.id);
 
   expect(await screen.findByRole('button', { name: 'Sign out', disabled: true })).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useLaunch } from '@/hooks/useLaunch';
 import { ThemeContext } from '@/hooks/useTheme';
 
+import { AdoptSessionsSheet } from '../sessions/AdoptSessionsSheet';
 import { BatteryWatcher } from '../track/BatteryWatcher';
 import { ToastHost } from './ToastHost';
 
@@ -43,6 +44,7 @@ export function AppShell({ children }: { children: ReactNode }) {
         <GestureHandlerRootView style={styles.root}>
           <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
           {children}
+          <AdoptSessionsSheet />
           <BatteryWatcher />
           <ToastHost />
         </GestureHandlerRootView>

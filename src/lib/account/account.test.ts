@@ -91,7 +91,11 @@ test('gives a new account the units chosen as a guest', async () => {
   const services = await launchServices(createTestDevice(server));
   await services.settings.update({ units: 'imperial' });
 
-  await signUp(services, { email: 'a@example.com', password: 'wind and waves', displayName: 'Ana' });
+  await signUp(services, {
+    email: 'a@example.com',
+    password: 'wind and waves',
+    displayName: 'Ana',
+  });
   await services.requestQueue.flushAll();
 
   expect([...server.tables.users.values()][0].user.units).toBe('imperial');
