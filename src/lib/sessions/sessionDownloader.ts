@@ -26,6 +26,7 @@ import { insertTrackPoints } from './trackPointRepository';
 
 /** The list is fetched whole, so unprompted refreshes are spaced out to save mobile data. */
 const DEFAULT_MAX_AGE_MS = 15 * 60_000;
+const PAGE_SIZE = 200;
 const DETAIL_TIMEOUT_MS = 60_000;
 
 /** The phone's sessions before the list was requested, by ID. */
@@ -100,7 +101,7 @@ export class SessionDownloader {
     const remoteIds = new Set<string>();
     let cursor: string | undefined;
     do {
-      const request = { url: '/sessions', params: { cursor } };
+      const request = { url: '/sessions', params: { cursor, limit: PAGE_SIZE } };
       const { data: page } = await account.sendRequest<SessionList>(ownerId, request);
       await database.runTransaction(async (transaction) => {
         const tombstones = await listTombstones(transaction, ownerId);

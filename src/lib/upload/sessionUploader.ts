@@ -21,7 +21,6 @@ import { isTooShortToUpload, refreshUploadStatus } from './uploadStatus';
 
 /** Enough for a 10-hour track at about 70 kbit/s. */
 const SESSION_TIMEOUT_MS = 120_000;
-const HTTP_GONE = 410;
 
 export type UploadStartResult = 'started' | 'too_short' | 'sign_in_required';
 
@@ -95,8 +94,7 @@ export class SessionUploader {
         throw new ApiError({ status: reply.status, code: 'unexpected_reply' });
       }
     } catch (error) {
-      const isDeleted = error instanceof ApiError && error.isRefusal && error.status === HTTP_GONE;
-      if (!isDeleted) throw error;
+      if (!(error instanceof ApiError && error.code === 'session_deleted')) throw error;
       // An earlier attempt arrived, and the user then deleted the session on another phone.
       await deleteSession(database, session.id);
       await this.library.deleteOrphanedPhotoFiles();
