@@ -106,7 +106,9 @@ defineScene('upload-guest', async ({ launchApp, captureState }) => {
 defineScene('upload-done', async ({ launchApp, createUser, captureState }) => {
   const app = await launchApp({ account: await createUser('Mara Lind') });
   const { page } = app;
-  await app.navigateTo(`/session/${await app.saveSession({ title: 'Evening race', photoCount: 4 })}`);
+  await app.navigateTo(
+    `/session/${await app.saveSession({ title: 'Evening race', photoCount: 4 })}`,
+  );
   const scrollToGallery = () =>
     page.getByRole('button', { name: /^Photo 1/ }).scrollIntoViewIfNeeded();
 
