@@ -9,10 +9,10 @@ import { parse } from 'csv-parse/sync';
 
 import type { Sport } from '@/api/generated';
 import { buildGpxDocument, buildGpxTrack } from '@/lib/export/gpx';
-import { shouldKeepFix } from '@/lib/statistics/pointFilter';
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { parseFixesCsv } from '../scenarios/fixesCsv';
+import { createSampleSession } from '../scenarios/sampleSession';
 
 const tracksDirectory = process.env.TRACKS_DIRECTORY ?? '../shared/tracks';
 const readTrackFile = (fileName: string) =>
@@ -21,14 +21,6 @@ const readTrackFile = (fileName: string) =>
 // gpsbabel prints six decimals of a degree and one of a metre.
 const COORDINATE_TOLERANCE_DEG = 1e-6;
 const ALTITUDE_TOLERANCE_M = 0.06;
-
-function readPoints(fileName: string): TrackPoint[] {
-  const points: TrackPoint[] = [];
-  for (const fix of parseFixesCsv(readTrackFile(fileName))) {
-    if (shouldKeepFix(fix, points.at(-1) ?? null, 0)) points.push(fix);
-  }
-  return points;
-}
 
 function readWithGpsbabel(gpx: string): Record<string, string | undefined>[] {
   const options = ['-t', '-i', 'gpx', '-f', '-', '-o', 'unicsv,utc=0', '-F', '-'];
@@ -55,7 +47,7 @@ const tracks: Record<string, { sport: Sport; pointCount: number }> = JSON.parse(
   readTrackFile('expected.json'),
 );
 for (const [fileName, { sport, pointCount }] of Object.entries(tracks)) {
-  const points = readPoints(fileName);
+  const { points } = createSampleSession({ fixes: parseFixesCsv(readTrackFile(fileName)) }, 0);
   const rows = readWithGpsbabel(
     buildGpxDocument([buildGpxTrack({ title: 'Wind & <waves>', sport }, points)]),
   );

@@ -9,6 +9,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
+import { ExportSessionsRow } from '../share/ExportSessionsRow';
 import { AccountSummary } from './AccountSummary';
 import { DisplaySection } from './DisplaySection';
 import { PendingRequestsSection } from './PendingRequestsSection';
@@ -33,6 +34,7 @@ export function SettingsScreen() {
         <RecordingSection />
         {isSignedIn && <VisibilitySection />}
         <SettingsSection title="Your data">
+          <ExportSessionsRow />
           <ListRow
             title="Privacy"
             icon="shield-checkmark-outline"

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTrackFromLegs, repeatLeg } from '../../../dev/testing/trackFixtures';
+import { createTrackFromLegs, repeatLeg, TRACK_START_MS } from '../../../dev/testing/trackFixtures';
 import { AVERAGE_WINDOW_IDS, AVERAGE_WINDOWS, findBestAverage } from './bestAverages';
 import { buildTrackProfile } from './trackProfile';
 
@@ -73,8 +73,7 @@ test('locates the fastest 10 s', () => {
 
   expect(findBestAverage(profileLegs(legs), 'tenSeconds')).toEqual({
     speedMs: expect.closeTo(9),
-    startIndex: 2,
-    endIndex: 4,
+    timeRange: { startMs: TRACK_START_MS + 10_000, endMs: TRACK_START_MS + 20_000 },
   });
 });
 

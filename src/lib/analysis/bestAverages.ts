@@ -1,5 +1,6 @@
 import { METRES_PER_NAUTICAL_MILE } from '@/utils/units';
 
+import type { TimeRange } from './chartSeries';
 import { isContinuous, type TrackProfile } from './trackProfile';
 
 // The rules are in docs/statistics.md.
@@ -24,14 +25,11 @@ export const AVERAGE_WINDOW_IDS = Object.keys(AVERAGE_WINDOWS) as AverageWindowI
 export interface BestAverage {
   /** In m/s. */
   speedMs: number;
-  /** The samples that enclose the window, both included. */
-  startIndex: number;
-  endIndex: number;
+  /** From the last point before the window to the first point after it. */
+  timeRange: TimeRange;
 }
 
-interface Leg {
-  /** The leg leads from sample `endIndex - 1` to this one. */
-  endIndex: number;
+interface Leg extends TimeRange {
   durationS: number;
   lengthM: number;
 }
@@ -40,15 +38,15 @@ interface Leg {
 function splitIntoRuns({ samples, statistics }: TrackProfile, canSpanGaps: boolean): Leg[][] {
   let run: Leg[] = [];
   const runs = [run];
-  samples.forEach(({ point, segment }, endIndex) => {
-    const previous = samples[endIndex - 1];
+  samples.forEach(({ point: { timestampMs: endMs }, segment }, index) => {
+    const startMs = samples[index - 1]?.point.timestampMs;
+    if (startMs === undefined) return;
+    const durationS = (endMs - startMs) / 1000;
     if (isContinuous(segment)) {
-      const { durationS } = segment;
       const lengthM = Math.min(segment.lengthM, statistics.maxSpeedMs * durationS);
-      run.push({ endIndex, durationS, lengthM });
-    } else if (canSpanGaps && previous) {
-      const durationS = (point.timestampMs - previous.point.timestampMs) / 1000;
-      run.push({ endIndex, durationS, lengthM: 0 });
+      run.push({ startMs, endMs, durationS, lengthM });
+    } else if (canSpanGaps) {
+      run.push({ startMs, endMs, durationS, lengthM: 0 });
     } else if (run.length > 0) {
       run = [];
       runs.push(run);
@@ -78,11 +76,8 @@ function slideWindow(legs: readonly Leg[], { axis, size }: AverageWindow): BestA
     const lengthM = total.lengthM - excessFraction * tail.lengthM;
     const speedMs = lengthM / (total.durationS - excessFraction * tail.durationS);
     if (!best || speedMs > best.speedMs) {
-      best = {
-        speedMs,
-        startIndex: Math.min(tail.endIndex, head.endIndex) - 1,
-        endIndex: Math.max(tail.endIndex, head.endIndex),
-      };
+      const startMs = Math.min(tail.startMs, head.startMs);
+      best = { speedMs, timeRange: { startMs, endMs: Math.max(tail.endMs, head.endMs) } };
     }
   }
   return best;

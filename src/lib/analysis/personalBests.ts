@@ -1,7 +1,8 @@
 import type { Discipline, Sport } from '@/api/generated';
 import { DISCIPLINE_IDS, DISCIPLINES } from '@/constants/disciplines';
 
-import { getDurationS, type LocalSession } from '../sessions/localSession';
+import type { LocalSession } from '../sessions/localSession';
+import { isTooShortToUpload } from '../upload/uploadStatus';
 
 export interface PersonalBest {
   discipline: Discipline;
@@ -14,10 +15,7 @@ export interface PersonalBest {
 export function findPersonalBests(sessions: readonly LocalSession[], sport: Sport): PersonalBest[] {
   // As on the high scores, the earlier session wins a tie and a very short one does not count.
   const candidates = sessions
-    .filter(
-      (session) =>
-        session.sport === sport && getDurationS(session) >= 60 && session.pointCount >= 3,
-    )
+    .filter((session) => session.sport === sport && !isTooShortToUpload(session))
     .sort((first, second) => first.startedAtMs - second.startedAtMs);
 
   return DISCIPLINE_IDS.flatMap((discipline) => {

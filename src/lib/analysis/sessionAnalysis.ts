@@ -6,11 +6,10 @@ import { findBestAverage, type AverageWindowId, type BestAverage } from './bestA
 import { buildChartSeries, type ChartMetric, type ChartSeries } from './chartSeries';
 import { createColorScale, type ColorScale } from './colorScale';
 import { buildTrackLines, type TrackLine } from './trackLines';
-import { buildTrackProfile, removePositionSpikes, type TrackProfile } from './trackProfile';
+import { buildTrackProfile, removePositionSpikes } from './trackProfile';
 
 /** Everything that Session Detail derives from a track. It is independent of theme and units. */
 export interface SessionAnalysis {
-  profile: TrackProfile;
   colorScale: ColorScale;
   lines: TrackLine[];
   /** The points that are drawn: all but position spikes. */
@@ -25,7 +24,6 @@ export function analyseSession(points: readonly TrackPoint[], sport: Sport): Ses
   const colorScale = createColorScale(sport, profile.statistics);
   const path = removePositionSpikes(profile.samples).map(({ point }) => point);
   return {
-    profile,
     colorScale,
     lines: buildTrackLines(profile.samples, colorScale),
     path,
