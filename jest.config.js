@@ -21,7 +21,7 @@ function createProject(displayName, preset, testMatch) {
     displayName,
     preset,
     testMatch,
-    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/web'],
     setupFiles: ['<rootDir>/dev/testing/setupJest.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

@@ -2,6 +2,9 @@ import { execFileSync } from 'node:child_process';
 
 import { PREVIEW_BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
+/** Expo's tools then need no account and no network. */
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
 function runCommand(command: string, args: string[], env: Record<string, string> = {}): void {
   execFileSync(command, args, {
     cwd: ROOT_DIRECTORY,
@@ -34,8 +37,13 @@ export function buildPreview(): void {
       'export',
       '--platform=web',
       '--dev',
+      '--no-minify',
       `--output-dir=${PREVIEW_BUILD_DIRECTORY}`,
     ],
-    { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    EXPO_ENV,
   );
+}
+
+export function buildFollowPage(): void {
+  runCommand('npm', ['run', '--silent', 'build:web']);
 }
