@@ -66,5 +66,5 @@ export async function fillField(label, text) {
 export async function openDrawerScreen(name) {
   await pressControl('Menu');
   // Reanimated reveals the drawer through animated props, which the test renderer never sees.
-  fireEvent.press(await screen.findByRole('link', { name, includeHiddenElements: true }));
+  fireEvent.press(await screen.findByLabelText(name, { includeHiddenElements: true }));
 }
