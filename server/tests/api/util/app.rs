@@ -8,19 +8,24 @@ use gustline_server::{
     state::AppState,
 };
 use sqlx::PgPool;
-use tempfile::TempDir;
 use tokio::sync::OnceCell;
 use uuid::Uuid;
 
-use super::{Client, process::JWT_SECRET};
+use super::{Client, TestMedia, process::JWT_SECRET};
 
 /// The password of every user from `TestApp::create_user`.
 pub const PASSWORD: &str = "correct horse battery";
 
+/// Environment variables that keep the rate limits from refusing any request.
+pub const HIGH_RATE_LIMITS: [(&str, &str); 2] = [
+    ("AUTH_RATE_LIMIT_PER_MINUTE", "1000000"),
+    ("USER_RATE_LIMIT_PER_MINUTE", "1000000"),
+];
+
 /// One replica of the server. Its own request methods send no token.
 pub struct TestApp {
     pub state: AppState,
-    pub media_directory: TempDir,
+    pub media: TestMedia,
     router: Router,
     anonymous_client: Client,
 }
@@ -30,7 +35,7 @@ pub struct TestUser {
     pub id: Uuid,
     pub email: String,
     pub token: String,
-    client: Client,
+    pub(super) client: Client,
 }
 
 impl TestApp {
@@ -40,12 +45,11 @@ impl TestApp {
 
     /// `variables` are environment variables that override the test configuration.
     pub fn with_variables(pool: PgPool, variables: &[(&str, &str)]) -> Self {
-        let media_directory = TempDir::new().unwrap();
-        let media_url = format!("file://{}", media_directory.path().display());
+        let media = TestMedia::create();
         let mut environment = HashMap::from([
             ("DATABASE_URL", "postgres://127.0.0.1/unused"),
             ("JWT_SECRET", JWT_SECRET),
-            ("MEDIA_URL", media_url.as_str()),
+            ("MEDIA_URL", media.url.as_str()),
             ("PUBLIC_URL", "https://gustline.test"),
         ]);
         environment.extend(variables.iter().copied());
@@ -57,7 +61,7 @@ impl TestApp {
         let anonymous_client = Client::new(router.clone(), None);
         Self {
             state,
-            media_directory,
+            media,
             router,
             anonymous_client,
         }

@@ -1,11 +1,26 @@
 mod app;
 mod cluster;
+mod examples;
 mod live;
+mod lock;
+mod media;
+mod photos;
 mod process;
+mod proxy;
 mod request;
+mod routes;
+mod sessions;
+mod smtp;
 
-pub use app::{PASSWORD, TestApp, TestUser};
+pub use app::{HIGH_RATE_LIMITS, PASSWORD, TestApp, TestUser};
 pub use cluster::PrivateCluster;
+pub use examples::Examples;
 pub use live::{LiveSession, build_position_body, collect_field, parse_time};
+pub use lock::DatabaseLock;
+pub use media::TestMedia;
+pub use photos::{CHUNK_BYTE_COUNT, PhotoUpload, build_photo_body};
 pub use process::{ServerProcess, wait_until};
 pub use request::{Client, TestRequest, TestResponse};
+pub use routes::{Route, list_routes};
+pub use sessions::SessionBuilder;
+pub use smtp::FakeSmtpServer;

@@ -1,0 +1,4 @@
+mod deletion;
+mod editing;
+mod reading;
+mod upload;
