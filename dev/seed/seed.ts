@@ -22,11 +22,11 @@ const nearHome = (eastM: number, northM: number) => offsetCoordinate(HOME_SPOT, 
 
 /** A rider with `ageS` has lost signal and does not move. */
 const RIDER_PROFILES: RiderProfile[] = [
-  { name: 'Mara Lindqvist', origin: nearHome(-200, -300), isFriend: true },
-  { name: 'Iker Montoya', origin: nearHome(500, -900) },
-  { name: 'Noor Haddad', origin: nearHome(-900, -100) },
-  { name: 'Tomás Ferreira', origin: nearHome(-400, -1400), sport: 'wind' },
-  { name: 'Yuki Tanaka', origin: nearHome(1100, -500), sport: 'wind' },
+  { name: 'Mara Lindqvist', origin: nearHome(-1300, -700), isFriend: true },
+  { name: 'Iker Montoya', origin: nearHome(900, -1900) },
+  { name: 'Noor Haddad', origin: nearHome(-1200, -2600) },
+  { name: 'Tomás Ferreira', origin: nearHome(-3600, -1200), sport: 'wind' },
+  { name: 'Yuki Tanaka', origin: nearHome(3300, -1000), sport: 'wind' },
   { name: 'Jonas Brandt', scenario: 'flight', isFriend: true },
   {
     name: 'Chiara Rossi',
@@ -38,7 +38,7 @@ const RIDER_PROFILES: RiderProfile[] = [
   { name: 'Owen Price', scenario: 'hike' },
   {
     name: 'Léa Fontaine',
-    origin: nearHome(1900, -1600),
+    origin: nearHome(300, -4200),
     isFriend: true,
     ageS: 240,
     riderStatus: 'needs_pickup',

@@ -76,7 +76,7 @@ export function selectSignalNotice(
   return {
     tone: 'warning',
     title: `No signal since ${fixTime}`,
-    text: 'This is the last known position. The phone may be out of coverage or out of battery.',
+    text: 'This is the last known position. The phone may be out of coverage or battery, or tracking has stopped.',
   };
 }
 

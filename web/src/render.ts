@@ -45,7 +45,7 @@ function renderRider(state: FollowState, rider: Rider, preferences: UnitPreferen
   const nowMs = Date.now();
   const age = formatAge(computeAgeS(rider, nowMs));
   const signalNotice = selectSignalNotice(state, rider);
-  const staleLabel = state.connection === 'lost' ? 'Not updating' : `No signal · ${age}`;
+  const staleLabel = state.connection === 'lost' ? 'Not updating' : 'No signal';
   const startTime = formatClockTime(Date.parse(rider.startedAt));
   const accuracy = joinMeasurement(formatMeasurement('altitude', rider.accuracyM, preferences));
 

@@ -94,8 +94,10 @@ a {
   border-radius: 999px;
   background: var(--raised);
   color: inherit;
-  font: inherit;
-  font-weight: 600;
+  font:
+    600 1.1875rem Numerals,
+    system-ui,
+    sans-serif;
   text-decoration: none;
   cursor: pointer;
 }
@@ -107,8 +109,8 @@ a:active {
 
 .chip {
   min-height: 44px;
-  padding: 0 11px;
-  font-size: 0.8125rem;
+  padding: 0 12px;
+  font-size: 1rem;
 }
 
 #copy,
@@ -184,7 +186,7 @@ body,
 }
 
 .identity > div {
-  flex: 1 1 7rem;
+  flex: 1 1 9rem;
   min-width: 0;
 }
 
@@ -209,8 +211,10 @@ body,
 
 #state {
   padding: 6px 12px;
-  font-size: 0.875rem;
-  font-weight: 600;
+  font:
+    600 1.0625rem Numerals,
+    system-ui,
+    sans-serif;
   font-variant-numeric: tabular-nums;
 }
 
@@ -230,6 +234,11 @@ body,
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
   gap: 16px 8px;
+}
+
+/* Under a banner the position matters more than the statistics. */
+.banner:not([hidden]) ~ #metrics {
+  order: 1;
 }
 
 #metrics > div {
@@ -256,6 +265,7 @@ small {
 
 #degree-minute-position {
   font-size: 1.25rem;
+  word-spacing: 0.15em;
 }
 
 .actions > * {

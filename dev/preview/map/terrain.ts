@@ -11,7 +11,7 @@ export interface TerrainWindow {
 
 type Wave = [amplitudeM: number, lengthM: number];
 
-const COAST_NORTH_M = 820;
+const COAST_NORTH_M = 720;
 const COAST_WAVES: Wave[] = [[7, 37], [38, -140], [110, 470], [420, -2900], [4000, 31_000], [300_000, -2_000_000]]; // prettier-ignore
 const ROAD_WAVES: Wave[] = [[22, 110], [130, 430], [380, 1700]]; // prettier-ignore
 const HILL_LENGTHS_M = [170, 430, 1100, 2900, 7700, 21_000, 60_000, 170_000, 500_000, 1_500_000];

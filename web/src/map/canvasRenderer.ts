@@ -87,7 +87,7 @@ function drawScene(canvas: HTMLCanvasElement, scene: MapScene): void {
   strokePath(context, [[MARGIN_PX, barY - 6], [MARGIN_PX, barY], [barEndX, barY], [barEndX, barY - 6]], colors.text, 2); // prettier-ignore
   context.fillStyle = colors.text;
   context.font = '600 13px system-ui, sans-serif';
-  context.fillText(scaleBar.label, MARGIN_PX + 7, barY - 7);
+  context.fillText(scaleBar.label, MARGIN_PX, barY - 12);
   context.fillText('↑ N', width - MARGIN_PX - 26, MARGIN_PX + 10);
 }
 
