@@ -18,6 +18,9 @@ import { RecordingBuffer } from './recordingBuffer';
 /** A recording that is older at launch waits for the user's choice. */
 export const MAX_RELAUNCH_GAP_MS = 30 * 60_000;
 
+/** SQLITE_FULL is the user's to resolve, and no fault of the app. */
+const isStorageFullError = (error: unknown) => String(error).includes('disk is full');
+
 interface RecorderDependencies {
   device: Pick<DeviceServices, 'clock' | 'location' | 'lifecycle' | 'crashReporter'> & {
     system: Pick<DeviceServices['system'], 'createUuid'>;
@@ -167,7 +170,7 @@ export class Recorder {
       await insertTrackPoints(database, buffer.session.id, buffer.unsavedPoints);
       buffer.unsavedPoints = [];
     } catch (error) {
-      if (!wasFailing) device.crashReporter.reportError(error);
+      if (!wasFailing && !isStorageFullError(error)) device.crashReporter.reportError(error);
     }
   }
 

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+
+import { blockWrites, emitFixes, startLiveRide, waitUntil } from '../../../dev/testing/testRide';
+import { setNetworkOnline } from '../../../dev/testing/testServer';
+import { saveRecording } from '../recording/recordingActions';
+
+async function startRide(pointCount = 1) {
+  const ride = await startLiveRide();
+  await emitFixes(ride.device, pointCount);
+  const { livePublisher, requestQueue } = ride.services;
+  return {
+    ...ride,
+    getDelivery: () => livePublisher.state.get().statusDelivery,
+    /** Resolves once the first attempt to send it has ended. */
+    async setStatus(riderStatus) {
+      await livePublisher.setRiderStatus(riderStatus);
+      await requestQueue.flushAll();
+    },
+    waitUntilSent: () => waitUntil(() => expect(requestQueue.pending.get()).toEqual([])),
+  };
+}
+
+it('is delivered once the server has it', async () => {
+  const { setStatus, getDelivery, getStoredLive } = await startRide();
+  await setStatus('needs_help');
+  expect(getStoredLive().position.riderStatus).toBe('needs_help');
+  expect(getDelivery()).toBe('delivered');
+});
+
+it('stays pending while offline', async () => {
+  const ride = await startRide();
+  setNetworkOnline(ride, false);
+  await ride.setStatus('needs_help');
+  expect(ride.getDelivery()).toBe('pending');
+});
+
+it('waits for the first point, since the server stores it with a position', async () => {
+  const { device, setStatus, getDelivery, getStoredLive } = await startRide(0);
+  await setStatus('needs_help');
+  expect(getDelivery()).toBe('pending');
+
+  await emitFixes(device, 1);
+
+  await waitUntil(() => expect(getStoredLive()?.position.riderStatus).toBe('needs_help'));
+});
+
+it('fails when the session ends without ever having a position', async () => {
+  const { services, setStatus, getDelivery } = await startRide(0);
+  await setStatus('needs_help');
+  await saveRecording(services);
+  await waitUntil(() => expect(getDelivery()).toBe('failed'));
+});
+
+it('sends only the latest of several chosen offline', async () => {
+  const ride = await startRide();
+  setNetworkOnline(ride, false);
+  await ride.setStatus('needs_help');
+  await ride.setStatus('needs_pickup');
+
+  setNetworkOnline(ride, true);
+  await ride.waitUntilSent();
+
+  expect(ride.server.listHandledRequests('setRiderStatus')).toMatchObject([
+    { body: { riderStatus: 'needs_pickup' } },
+  ]);
+});
+
+it('is sent when storage is full', async () => {
+  const { device, setStatus, getStoredLive } = await startRide();
+  await blockWrites(device);
+  await setStatus('needs_help');
+  expect(getStoredLive().position.riderStatus).toBe('needs_help');
+});
+
+describe('after Stop', () => {
+  it.each([
+    ['pending', true],
+    ['delivered', false],
+  ])('leaves the landing position visible when the status was %s', async (_name, isSetOffline) => {
+    const ride = await startRide();
+    if (!isSetOffline) await ride.setStatus('needs_pickup');
+    setNetworkOnline(ride, false);
+    if (isSetOffline) await ride.setStatus('needs_pickup');
+    await emitFixes(ride.device, 5);
+    await saveRecording(ride.services);
+
+    setNetworkOnline(ride, true);
+
+    await waitUntil(() =>
+      expect(ride.getStoredLive()).toMatchObject({
+        isEnded: true,
+        position: { sequenceNumber: 5, riderStatus: 'needs_pickup' },
+      }),
+    );
+    expect(ride.listPublished()).toHaveLength(2);
+  });
+
+  it('removes the position when the rider is OK again', async () => {
+    const { services, setStatus, getStoredLive } = await startRide();
+    await setStatus('needs_pickup');
+    await saveRecording(services);
+
+    await setStatus('ok');
+
+    await waitUntil(() => expect(getStoredLive()).toBeUndefined());
+  });
+});
+
+it('sends no point from after Live was switched off', async () => {
+  const ride = await startRide();
+  setNetworkOnline(ride, false);
+  await ride.setStatus('needs_pickup');
+  await emitFixes(ride.device, 2);
+  await ride.services.livePublisher.disableLive();
+  await emitFixes(ride.device, 4);
+
+  setNetworkOnline(ride, true);
+  await ride.waitUntilSent();
+
+  expect(ride.getStoredLive().position.sequenceNumber).toBe(2);
+});
+
+it("erases another phone's last known position despite its status", async () => {
+  const { auth, server, services, getStoredLive } = await startRide(0);
+  await saveRecording(services);
+  const end = { sessionId: randomUUID(), sequenceNumber: 7 };
+  server.seed.addLivePosition(auth.user.id, { ...end, riderStatus: 'needs_help' });
+
+  await services.livePublisher.erasePosition(auth.user.id, end);
+
+  await waitUntil(() => expect(getStoredLive()).toBeUndefined());
+});
