@@ -166,7 +166,10 @@ defineScene('track-live-replaced', async ({ launchApp, createUser, captureState 
   await first.advanceTime(5);
   await expect(first.page.getByText('Live moved to your other phone')).toBeVisible();
 
-  await second.page.evaluate(() => window.preview.services.database.run('PRAGMA query_only = ON'));
+  await second.page.evaluate(() => {
+    window.preview.services.database.run = () =>
+      Promise.reject(new Error('database or disk is full'));
+  });
   await second.advanceTime(5);
   await expect(second.page.getByText(/^Storage is full/)).toBeVisible();
   await captureState(second.page, 'track-storage-full');

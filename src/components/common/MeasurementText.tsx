@@ -1,6 +1,6 @@
-import type { StyleProp, TextStyle } from 'react-native';
+import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
-import type { ColorRole, TextVariant } from '@/constants/theme';
+import { textStyles, type ColorRole, type TextVariant } from '@/constants/theme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { formatMeasurement, UNKNOWN_VALUE, type Quantity } from '@/utils/units';
 
@@ -31,8 +31,17 @@ export function MeasurementText({
 }: MeasurementTextProps) {
   const measurement = formatMeasurement(quantity, value, useUnitPreferences(), { isCompact });
   const hasUnit = measurement.unit !== '' && measurement.value !== UNKNOWN_VALUE;
+  // The nested unit must not make the line taller than that of a value without one.
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const maxHeight = Math.ceil(textStyles[variant].lineHeight * fontScale) + 1;
   return (
-    <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit style={style}>
+    <AppText
+      variant={variant}
+      color={color}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[{ maxHeight }, style]}
+    >
       {measurement.value}
       {hasUnit && (
         <AppText

@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 import { MetricGrid } from '../common/MetricGrid';
 import { getMetricLayout } from './trackMetrics';
 import { TrackMetricTile } from './TrackMetricTile';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useWindowSize } from './useWindowSize';
 
 const NUMERAL_VARIANTS = {
   regular: { single: 'numeralHero', paired: 'numeralDisplay', grid: 'numeralMedium' },
@@ -33,7 +33,7 @@ export function SummaryValues() {
 export function AllValues({ onLock }: { onLock?(): void }) {
   const sport = useAppSelector((state) => state.services.preferences.sport);
   const values = useRecordingValues();
-  const variants = NUMERAL_VARIANTS[useIsShortWindow() ? 'short' : 'regular'];
+  const variants = NUMERAL_VARIANTS[useWindowSize()];
   const { primary, remaining } = getMetricLayout(sport);
   return (
     <View style={styles.values}>

@@ -17,7 +17,7 @@ import { HoldButton } from './HoldButton';
 import { getMetricLayout } from './trackMetrics';
 import { TrackMetricTile } from './TrackMetricTile';
 import { TrackNotices } from './TrackNotices';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useWindowSize } from './useWindowSize';
 
 const NUMERAL_VARIANTS = {
   regular: { primary: 'numeralGiant', secondary: 'numeralDisplay' },
@@ -40,7 +40,7 @@ export function TouchLock({ onUnlock }: { onUnlock(): void }) {
   const router = useRouter();
   const sport = useAppSelector((state) => state.services.preferences.sport);
   const values = useRecordingValues();
-  const variants = NUMERAL_VARIANTS[useIsShortWindow() ? 'short' : 'regular'];
+  const variants = NUMERAL_VARIANTS[useWindowSize()];
   const { primary, secondary } = getMetricLayout(sport);
   useBlockedBackButton();
 

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { RescueButton } from '../common/RescueButton';
 import { Touchable } from '../common/Touchable';
-import { useIsShortWindow } from './useIsShortWindow';
+import { useWindowSize } from './useWindowSize';
 
 const MAIN_BUTTONS = {
   start: { label: 'Start', icon: 'play', background: 'accent', content: 'onAccent' },
@@ -23,7 +23,7 @@ interface TrackControlsProps {
 
 export function TrackControls({ isRecording, onStart, onStop }: TrackControlsProps) {
   const { colors } = useTheme();
-  const sizePt = useIsShortWindow() ? 84 : 100;
+  const sizePt = useWindowSize() === 'short' ? 84 : 100;
   const { label, icon, background, content } = MAIN_BUTTONS[isRecording ? 'stop' : 'start'];
   return (
     <View style={styles.row}>

@@ -19,7 +19,8 @@ import {
 import { AppMap } from '../map/AppMap';
 import { createPositionMarker } from '../map/mapMarkers';
 
-const IDLE_SPAN_M = 1200;
+const IDLE_SPAN_M = 3000;
+const MIN_TRACK_SPAN_M = 800;
 const EARLIER_TRACK_WIDTH_PT = 1.5;
 
 interface TrackMapProps {
@@ -56,7 +57,10 @@ function useTrackPolylines(recording: Recording | null): MapPolyline[] {
 /** Fits the recent track, or the surroundings of `position` while there is little of it. */
 function computeFollowRegion(points: readonly Coordinate[], position: Coordinate | null) {
   if (!position) return WORLD_REGION;
-  const surroundings = createRegionAround(position, IDLE_SPAN_M);
+  const surroundings = createRegionAround(
+    position,
+    points.length > 0 ? MIN_TRACK_SPAN_M : IDLE_SPAN_M,
+  );
   const fitted = fitRegion([position, ...points]);
   const isTrackLarger =
     fitted.latSpanDeg > surroundings.latSpanDeg || fitted.lonSpanDeg > surroundings.lonSpanDeg;

@@ -18,8 +18,10 @@ import { TrackControls } from './TrackControls';
 import { TrackMap } from './TrackMap';
 import { TrackNotices } from './TrackNotices';
 import { useTrackActions } from './useTrackActions';
+import { useWindowSize } from './useWindowSize';
 
-const MAP_TOP_PADDING_PT = 64;
+/** Clears both rows of controls over the map; a short window has room to clear only one. */
+const MAP_TOP_PADDING_PT = { regular: 108, short: 56 };
 
 /** Keeps the screen on while it shows a recording, if the user has chosen that. */
 function useKeepScreenOn(isRecording: boolean): void {
@@ -48,6 +50,7 @@ export function TrackScreen() {
   const [isLocked, setIsLocked] = useSessionState(sessionId, false);
   const [frozenRegion, setFrozenRegion] = useSessionState<MapRegion | null>(sessionId, null);
   const [panelHeightPt, setPanelHeightPt] = useState(0);
+  const mapTopPaddingPt = MAP_TOP_PADDING_PT[useWindowSize()];
   useKeepScreenOn(isRecording);
 
   if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
@@ -57,7 +60,7 @@ export function TrackScreen() {
       <View style={styles.body}>
         <View style={StyleSheet.absoluteFill}>
           <TrackMap
-            padding={{ top: MAP_TOP_PADDING_PT, bottom: panelHeightPt }}
+            padding={{ top: mapTopPaddingPt, bottom: panelHeightPt }}
             frozenRegion={frozenRegion}
             onUserMove={setFrozenRegion}
           />

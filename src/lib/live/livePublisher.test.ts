@@ -94,7 +94,10 @@ describe('publishing', () => {
 
     await emitFixes(device, 3);
 
-    expect(services.livePublisher.state.get()).toMatchObject({ isEnabled: false, isReplaced: true });
+    expect(services.livePublisher.state.get()).toMatchObject({
+      isEnabled: false,
+      isReplaced: true,
+    });
     expect(listPublished()).toHaveLength(2);
     expect(getPointCount(services)).toBe(4);
   });

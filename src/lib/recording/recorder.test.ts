@@ -197,7 +197,10 @@ describe('field cases', () => {
   it('field case 2: drops a cached fix from before Start', async () => {
     const { device, listStoredPoints } = await startRide();
     const { lat, timestampMs } = createFix(device);
-    const cached = createFix(device, { lat: lat + 0.018, timestampMs: timestampMs - 10 * MINUTE_MS });
+    const cached = createFix(device, {
+      lat: lat + 0.018,
+      timestampMs: timestampMs - 10 * MINUTE_MS,
+    });
 
     await device.location.emitFixes([cached]);
     await emitFixes(device, 3);

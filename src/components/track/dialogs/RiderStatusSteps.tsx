@@ -1,6 +1,7 @@
 import type { RiderStatus } from '@/api/generated';
 import { RIDER_STATUSES } from '@/constants/riderStatuses';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useRescueActions } from '@/hooks/useRescueActions';
 import { useServices } from '@/hooks/useServices';
 import type { LiveSession } from '@/lib/live/liveSession';
 import { selectOwnLiveSession } from '@/store/trackingSelectors';
@@ -10,6 +11,8 @@ import { Banner } from '../../common/Banner';
 import { Button } from '../../common/Button';
 import { Icon } from '../../common/Icon';
 import { OptionList } from '../../common/OptionList';
+import { CallButtons } from '../../rescue/CallButtons';
+import { UndialledNumber } from '../../rescue/UndialledNumber';
 
 const STATUS_OPTIONS = (Object.keys(RIDER_STATUSES) as RiderStatus[]).map((value) => {
   const { ownLabel, icon, color } = RIDER_STATUSES[value];
@@ -34,6 +37,7 @@ function DeliveryBanner({ riderStatus, statusDelivery, isEnabled }: LiveSession)
 
 export function RiderStatusStep() {
   const { device, livePublisher, runDetached } = useServices();
+  const rescue = useRescueActions();
   const liveSession = useAppSelector(selectOwnLiveSession);
   if (!liveSession) return null;
 
@@ -57,6 +61,15 @@ export function RiderStatusStep() {
         <AppText variant="captionStrong">No rescue service is alerted.</AppText> Friends see your
         status only when they open Gustline or your follow link.
       </AppText>
+      <UndialledNumber phoneNumber={rescue.undialledNumber} />
+      <CallButtons contacts={rescue.contacts} onCall={rescue.callNumber} />
+      <Button
+        label="Send position"
+        icon="share-outline"
+        variant="secondary"
+        isDisabled={!rescue.hasPosition}
+        onPress={rescue.sendPosition}
+      />
     </>
   );
 }
