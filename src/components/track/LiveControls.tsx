@@ -71,16 +71,16 @@ export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
     );
   }
   if (isLive) {
-    const { ownLabel, icon, color } = RIDER_STATUSES[riderStatus];
+    const { label, icon, color } = RIDER_STATUSES[riderStatus];
     return (
       <>
         <ShareLinkButton />
         <Touchable
-          aria-label={`Your status: ${ownLabel}`}
+          aria-label={`Your status: ${label}`}
           onPress={() => onOpenRiderStatus()}
           style={styles.pillButton}
         >
-          <Pill icon={icon} color={color} label={ownLabel} style={styles.statusPill} />
+          <Pill icon={icon} color={color} label={label} style={styles.statusPill} />
         </Touchable>
       </>
     );

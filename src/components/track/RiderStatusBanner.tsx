@@ -20,12 +20,12 @@ export function RiderStatusBanner({ onChange }: { onChange?(): void }) {
   if (!liveSession || liveSession.riderStatus === 'ok') return null;
   if (!liveSession.isEnabled && isOutdated) return null;
 
-  const { ownLabel, icon, color } = RIDER_STATUSES[liveSession.riderStatus];
+  const { label, icon, color } = RIDER_STATUSES[liveSession.riderStatus];
   return (
     <Banner
       tone={color}
       icon={icon}
-      title={ownLabel}
+      title={label}
       message={DELIVERY_LABELS[liveSession.statusDelivery]}
       action={onChange && { label: 'Change', onPress: onChange }}
     />

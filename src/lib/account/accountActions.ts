@@ -84,6 +84,6 @@ export async function deleteAccount(services: AppServices, password: string): Pr
   });
   await services.requestQueue.cancelRequests(ownerId, null);
   await services.sessionLibrary.deleteOwnerData(ownerId);
-  await services.sessionLibrary.deleteOwnerData(ownerId);
+  await services.livePublisher.deleteOwnerData(ownerId);
   await signOut(services);
 }

@@ -8,6 +8,7 @@ import { getSession, updateSession } from '../sessions/sessionRepository';
 import type { Database, SqlExecutor } from '../storage/database';
 import {
   createLiveSession,
+  deleteLiveSession,
   type LiveSession,
   readLiveSession,
   type StatusDelivery,
@@ -124,6 +125,12 @@ export class LivePublisher {
       await this.statusRequest.enqueue(ownerId, LIVE_RESOURCE, request, transaction);
       await this.endRequest.enqueue(ownerId, LIVE_RESOURCE, end, transaction);
     });
+  }
+
+  async deleteOwnerData(ownerId: string): Promise<void> {
+    if (this.state.get()?.ownerId !== ownerId) return;
+    this.state.set(null);
+    await deleteLiveSession(this.dependencies.database);
   }
 
   /** Does nothing while a live request is in flight. Never rejects. */

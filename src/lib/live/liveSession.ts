@@ -43,3 +43,7 @@ export function writeLiveSession(executor: SqlExecutor, liveSession: LiveSession
     JSON.stringify(liveSession),
   ]);
 }
+
+export function deleteLiveSession(executor: SqlExecutor): Promise<void> {
+  return executor.run('DELETE FROM live_session');
+}

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { SEEDED_PASSWORD } from '../../../dev/fake-server/requestBodies';
 import { blockWrites, emitFixes, startLiveRide, waitUntil } from '../../../dev/testing/testRide';
 import { setNetworkOnline } from '../../../dev/testing/testServer';
+import { deleteAccount } from '../account/accountActions';
 import { saveRecording } from '../recording/recordingActions';
+import { readLiveSession } from './liveSession';
 
 async function startRide(pointCount = 1) {
   const ride = await startLiveRide();
@@ -93,6 +96,16 @@ describe('after Stop', () => {
       }),
     );
     expect(ride.listPublished()).toHaveLength(2);
+  });
+
+  it('leaves no position on the phone once the account is deleted', async () => {
+    const { services, setStatus } = await startRide();
+    await setStatus('needs_pickup');
+    await saveRecording(services);
+
+    await deleteAccount(services, SEEDED_PASSWORD);
+
+    expect(await readLiveSession(services.database)).toBeNull();
   });
 
   it('removes the position when the rider is OK again', async () => {

@@ -26,6 +26,14 @@ it('ignores an older fix and one at (0, 0)', async () => {
   expect(monitor.latestFix.get()).toBe(FIX);
 });
 
+it('follows the receiver after the clock is set back', async () => {
+  const { location, monitor } = await createMonitor();
+  monitor.watchFixes();
+  await location.emitFixes([{ ...FIX, timestampMs: FIX.timestampMs + 3_600_000 }]);
+  await location.emitFixes([FIX]);
+  expect(monitor.latestFix.get()).toBe(FIX);
+});
+
 it('stops the receiver when the last watcher leaves', async () => {
   const { location, monitor } = await createMonitor();
   [monitor.watchFixes(), monitor.watchFixes()].forEach((stopWatching) => stopWatching());

@@ -83,7 +83,10 @@ export class LocationMonitor {
   private updateSubscription(): void {
     const access = this.access.get();
     if (this.watcherCount > 0 && access?.areServicesEnabled && canReadLocation(access)) {
-      this.stopWatching ??= this.location.watchFixes((fix) => this.addFixes([fix]));
+      this.stopWatching ??= this.location.watchFixes((fix) => {
+        // Not compared by time: after the clock is set back, new fixes have earlier timestamps.
+        if (hasValidCoordinate(fix)) this.latestFix.set(fix);
+      });
     } else {
       this.stopWatching?.();
       this.stopWatching = null;

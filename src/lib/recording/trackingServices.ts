@@ -98,9 +98,9 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
 
   /** Location access can change while the app is away, and the task can have died. */
   async function resumeTracking(): Promise<void> {
+    await recorder.changeSport(preferences.get().sport).catch(reportFailure);
     const access = await locationMonitor.refreshAccess();
     if (!recorder.state.get() || !findLocationProblem(access)) await recorder.synchronizeTask();
-    await recorder.changeSport(preferences.get().sport);
   }
 
   preferences.subscribe(({ sport }) => {

@@ -15,8 +15,8 @@ import { CallButtons } from '../../rescue/CallButtons';
 import { UndialledNumber } from '../../rescue/UndialledNumber';
 
 const STATUS_OPTIONS = (Object.keys(RIDER_STATUSES) as RiderStatus[]).map((value) => {
-  const { ownLabel, icon, color } = RIDER_STATUSES[value];
-  return { value, label: ownLabel, leading: <Icon name={icon} size={26} color={color} /> };
+  const { label, icon, color } = RIDER_STATUSES[value];
+  return { value, label, leading: <Icon name={icon} size={26} color={color} /> };
 });
 
 function DeliveryBanner({ riderStatus, statusDelivery, isEnabled }: LiveSession) {
