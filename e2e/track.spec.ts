@@ -11,7 +11,7 @@ import {
 } from './support/trackActions';
 
 // Set FIXES_CSV to a kite track to ride it in place of the generated one.
-const { FIXES_CSV } = process.env;
+const FIXES_CSV = process.env.FIXES_CSV;
 
 test('a second user sees a live rider move, then disappear on Stop', async ({
   createUser,

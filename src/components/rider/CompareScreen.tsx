@@ -15,14 +15,10 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useTheme } from '@/hooks/useTheme';
+import { useRecordingValues } from '@/hooks/useRecordingValues';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
-import {
-  CURRENT_VALUE_LIFETIME_MS,
-  getFreshValues,
-  getLastActivityMs,
-  type Recording,
-} from '@/lib/recording/recording';
+import type { Recording } from '@/lib/recording/recording';
 import { type LiveTrack, NO_TRACK_POINTS } from '@/lib/riders/liveTrack';
 import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { compareRiders } from '@/lib/riders/riderMetrics';
@@ -87,8 +83,7 @@ interface SessionPair {
 function Values({ recording, rider }: SessionPair) {
   const preferences = useUnitPreferences();
   const nowMs = useCurrentTime(LIVE_POLL_INTERVAL_MS);
-  const isOwnStale = nowMs - getLastActivityMs(recording) > CURRENT_VALUE_LIFETIME_MS;
-  const ownValues = { ...recording.statistics, ...getFreshValues(recording, isOwnStale) };
+  const ownValues = useRecordingValues();
   const rows = compareRiders(
     recording.session.sport,
     ownValues,
