@@ -34,8 +34,8 @@ export async function storeSession(services, { points = createSteadyTrack(), ...
     sport: 'kite',
     title: 'Evening race',
     status: 'saved',
-    startedAtMs: points[0].timestampMs,
-    endedAtMs: points.at(-1).timestampMs,
+    startedAtMs: points[0]?.timestampMs,
+    endedAtMs: points.at(-1)?.timestampMs,
     thumbnailPolyline: createThumbnailPolyline(points),
     ...fields,
   });

@@ -9,6 +9,7 @@ async function openSession(launchApp, options) {
   const app = await launchApp({ account: 'guest', path: '/sessions' });
   await app.navigateTo(`/session/${await app.saveSession(options)}`);
   await expect(app.page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await expect(app.page.getByRole('progressbar')).toHaveCount(0);
   return app.page;
 }
 

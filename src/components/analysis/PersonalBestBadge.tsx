@@ -6,7 +6,7 @@ import { DISCIPLINES } from '@/constants/disciplines';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
 import { touchTargets } from '@/constants/theme';
-import { findPersonalBests } from '@/lib/analysis/personalBests';
+import { earnsBadge, findPersonalBests } from '@/lib/analysis/personalBests';
 import type { LocalSession } from '@/lib/sessions/localSession';
 import { useListLocalSessionsQuery } from '@/store/sessionApi';
 
@@ -21,7 +21,7 @@ export function PersonalBestBadge({ session: { id, sport } }: { session: LocalSe
   const { data: sessions } = useListLocalSessionsQuery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const bests = useMemo(() => findPersonalBests(sessions ?? [], sport), [sessions, sport]);
-  if (!bests.some((best) => best.session.id === id)) return null;
+  if (!bests.some((best) => best.session.id === id && earnsBadge(best))) return null;
 
   return (
     <>
@@ -38,14 +38,16 @@ export function PersonalBestBadge({ session: { id, sport } }: { session: LocalSe
         onClose={() => setIsSheetVisible(false)}
       >
         <View>
-          {bests.map(({ discipline, value, session }) => {
+          {bests.map((best) => {
+            const { discipline, value, session } = best;
             const { label, quantity } = METRICS[DISCIPLINES[discipline].metric];
             const isThisSession = session.id === id;
+            const hasBadge = isThisSession && earnsBadge(best);
             return (
               <ListRow
                 key={discipline}
-                icon={isThisSession ? 'trophy' : 'trophy-outline'}
-                color={isThisSession ? 'warning' : undefined}
+                icon={hasBadge ? 'trophy' : 'trophy-outline'}
+                color={hasBadge ? 'warning' : undefined}
                 title={label}
                 description={
                   isThisSession

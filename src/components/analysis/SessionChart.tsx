@@ -40,7 +40,9 @@ export function SessionChart({ series, cursor, highlight, onCursorChange }: Sess
 
   const cursorIndex = findNearestIndex(samples, (cursor ?? series.maximum.point).timestampMs);
   const { point, value } = samples[cursorIndex] ?? series.maximum;
-  const valueText = joinMeasurement(formatMeasurement(quantity, value, preferences));
+  const formatValue = (siValue: number) =>
+    joinMeasurement(formatMeasurement(quantity, siValue, preferences));
+  const valueText = formatValue(value);
   const timeText = ` at ${format(point.timestampMs, 'HH:mm')}`;
 
   function selectIndex(index: number) {
@@ -108,14 +110,22 @@ export function SessionChart({ series, cursor, highlight, onCursorChange }: Sess
           )}
         </View>
       </GestureDetector>
-      <View aria-hidden style={styles.row}>
-        {[timeRange.startMs, timeRange.endMs].map((timeMs) => (
-          <AppText key={timeMs} variant="label" color="secondaryText">
-            {format(timeMs, 'HH:mm')}
-          </AppText>
-        ))}
+      <View style={styles.row}>
+        <AxisLabel text={format(timeRange.startMs, 'HH:mm')} />
+        {series.metric === 'altM' && (
+          <AxisLabel text={`Lowest ${formatValue(series.minimum.value)}`} />
+        )}
+        <AxisLabel text={format(timeRange.endMs, 'HH:mm')} />
       </View>
     </Card>
+  );
+}
+
+function AxisLabel({ text }: { text: string }) {
+  return (
+    <AppText variant="unit" color="secondaryText" maxFontSizeMultiplier={1.2}>
+      {text}
+    </AppText>
   );
 }
 

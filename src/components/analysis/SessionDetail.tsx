@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import type { AverageWindowId } from '@/lib/analysis/bestAverages';
 import type { ChartMetric } from '@/lib/analysis/chartSeries';
 import { getSessionValues } from '@/lib/analysis/sessionMetrics';
@@ -10,6 +10,7 @@ import type { LocalSession } from '@/lib/sessions/localSession';
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { IconButton } from '../common/IconButton';
+import { Skeleton } from '../common/Skeleton';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { useSessionPhotoMarkers } from '../photos/useSessionPhotoMarkers';
 import { SessionActions } from '../sessions/SessionActions';
@@ -30,6 +31,8 @@ interface Selection {
   cursor?: TrackPoint;
   averageId?: AverageWindowId;
 }
+
+const CHART_HEIGHT_PT = 150;
 
 export function SessionDetail({ session }: { session: LocalSession }) {
   const router = useRouter();
@@ -85,6 +88,7 @@ export function SessionDetail({ session }: { session: LocalSession }) {
           <SessionByline session={session} />
           <HeadlineMetrics sport={sport} values={values} />
         </View>
+        {!analysis && !error && <Skeleton height={CHART_HEIGHT_PT} radius={radii.md} />}
         {renderChart(isFlight ? 'altM' : 'speedMs')}
         {isFlight && renderChart('speedMs')}
         {analysis?.charts.speedMs && (

@@ -32,7 +32,13 @@ test("caps a speed spike at the session's maximum", () => {
     'speedMs',
   );
 
-  expect(series.maximum.value).toBeCloseTo(5);
+  expect(Math.max(...listDrawnValues(series))).toBeCloseTo(5);
+});
+
+test('places the peak at the true maximum, not at an earlier capped spike', () => {
+  const legs = [5, 5, 30, 5, 5, 9].map((speedMs) => ({ speedMs }));
+
+  expect(chartLegs(legs, 'speedMs').maximum.point.timestampMs).toBe(TRACK_START_MS + 30_000);
 });
 
 test('leaves out an altitude spike', () => {

@@ -1,7 +1,7 @@
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { MAX_CONTINUOUS_INTERVAL_S } from '../statistics/statisticsAccumulator';
-import type { TrackProfile, TrackSample } from './trackProfile';
+import type { TrackProfile } from './trackProfile';
 
 export type ChartMetric = 'speedMs' | 'altM';
 
@@ -73,24 +73,40 @@ export function downsampleKeepingPeaks(
   return samples.filter((sample) => kept.has(sample));
 }
 
-/** Applies the statistics' own rules, so that a chart's peak is the session's maximum. */
-function readChartValue(
-  { point, segment, climbMs }: TrackSample,
-  metric: ChartMetric,
-  { maxSpeedMs, maxAltM }: TrackProfile['statistics'],
-): number | null {
-  if (metric === 'speedMs') return segment && Math.min(segment.speedMs, maxSpeedMs);
-  if (climbMs === null || point.altM === null || maxAltM === null) return null;
-  return point.altM <= maxAltM ? point.altM : null;
+/** Speeds are capped at the session's maximum, so that a rejected spike does not reappear. */
+function listSpeedSamples({ samples, statistics }: TrackProfile): ChartSample[] {
+  const speedSamples: ChartSample[] = [];
+  for (const [index, sample] of samples.entries()) {
+    // The first point takes the first segment's speed, so that the line starts at the left edge.
+    const segment = index === 0 ? samples[1]?.segment : sample.segment;
+    if (!segment) continue;
+    speedSamples.push({
+      point: sample.point,
+      value: Math.min(segment.speedMs, statistics.maxSpeedMs),
+    });
+  }
+  return speedSamples;
+}
+
+/** Only the altitudes that count toward the session's maximum. */
+function listAltitudeSamples({ samples, statistics: { maxAltM } }: TrackProfile): ChartSample[] {
+  const altitudeSamples: ChartSample[] = [];
+  for (const { point, climbMs } of samples) {
+    if (climbMs === null || point.altM === null || maxAltM === null) continue;
+    if (point.altM <= maxAltM) altitudeSamples.push({ point, value: point.altM });
+  }
+  return altitudeSamples;
+}
+
+/** A capped spike reads as high as the maximum, but is not when the maximum was reached. */
+function findSpeedPeak({ samples, statistics }: TrackProfile): ChartSample | undefined {
+  const peak = samples.find(({ segment }) => segment?.speedMs === statistics.maxSpeedMs);
+  return peak && { point: peak.point, value: statistics.maxSpeedMs };
 }
 
 /** Null when the track has fewer than two values. */
 export function buildChartSeries(profile: TrackProfile, metric: ChartMetric): ChartSeries | null {
-  const samples: ChartSample[] = [];
-  for (const sample of profile.samples) {
-    const value = readChartValue(sample, metric, profile.statistics);
-    if (value !== null) samples.push({ point: sample.point, value });
-  }
+  const samples = metric === 'speedMs' ? listSpeedSamples(profile) : listAltitudeSamples(profile);
   const [firstSample] = samples;
   const startMs = profile.samples[0]?.point.timestampMs;
   const endMs = profile.samples.at(-1)?.point.timestampMs;
@@ -104,8 +120,16 @@ export function buildChartSeries(profile: TrackProfile, metric: ChartMetric): Ch
     samples,
     (previousMs, timestampMs) => timestampMs - previousMs > visibleGapMs,
   ).map((stretch) => downsampleKeepingPeaks(stretch, bucketDurationMs));
-  const timeRange = { startMs, endMs };
-  return { metric, timeRange, samples, stretches, ...findExtremes(firstSample, samples) };
+  const { minimum, maximum } = findExtremes(firstSample, samples);
+  const peak = metric === 'speedMs' ? findSpeedPeak(profile) : undefined;
+  return {
+    metric,
+    timeRange: { startMs, endMs },
+    samples,
+    stretches,
+    minimum,
+    maximum: peak ?? maximum,
+  };
 }
 
 /** The index of the sample nearest to `timestampMs`, by binary search. */

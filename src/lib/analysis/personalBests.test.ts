@@ -1,5 +1,5 @@
 import { createLocalSession } from '../sessions/localSession';
-import { findPersonalBests } from './personalBests';
+import { earnsBadge, findPersonalBests } from './personalBests';
 
 const createSession = (id, { startedAtMs = 0, ...fields }) =>
   createLocalSession({
@@ -42,4 +42,12 @@ test('gives a tie to the earlier session', () => {
 
 test('ignores a session that is too short to upload', () => {
   expect(findHolders([createSession('short', { endedAtMs: 40_000, maxSpeedMs: 15 })])).toEqual({});
+});
+
+test.each([
+  ['kite', 'max_speed', true],
+  ['kite', 'max_altitude', false],
+  ['paragliding', 'max_altitude', true],
+])('a %s best in %s earns a badge: %s', (sport, discipline, expected) => {
+  expect(earnsBadge({ discipline, session: createSession('best', { sport }) })).toBe(expected);
 });

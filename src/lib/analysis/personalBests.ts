@@ -1,5 +1,6 @@
 import type { Discipline, Sport } from '@/api/generated';
 import { DISCIPLINE_IDS, DISCIPLINES } from '@/constants/disciplines';
+import { SPORTS } from '@/constants/sports';
 
 import type { LocalSession } from '../sessions/localSession';
 import { isTooShortToUpload } from '../upload/uploadStatus';
@@ -26,4 +27,10 @@ export function findPersonalBests(sessions: readonly LocalSession[], sport: Spor
     }
     return best ?? [];
   });
+}
+
+/** On water, altitude, climb and ascent are GPS noise, so a best in them earns no badge. */
+export function earnsBadge({ discipline, session }: PersonalBest): boolean {
+  const isHorizontal = discipline === 'max_speed' || discipline === 'distance';
+  return isHorizontal || SPORTS[session.sport].terrain !== 'water';
 }

@@ -13,16 +13,24 @@ export const SESSION_METRICS = [
 
 export type SessionMetric = (typeof SESSION_METRICS)[number];
 export type SessionValues = Record<SessionMetric, number | null>;
-type MeasuredSession = Pick<
-  LocalSession,
-  Exclude<SessionMetric, 'durationS'> | 'startedAtMs' | 'endedAtMs'
->;
 
-/** In SI units. Without altitudes the vertical values are unknown, not 0. */
-export function getSessionValues(session: MeasuredSession): SessionValues {
-  const values = { ...session, durationS: getDurationS(session) };
+const UNKNOWN_HORIZONTAL = {
+  maxSpeedMs: null,
+  avgSpeedMs: null,
+  distanceM: null,
+  movingTimeS: null,
+};
+const UNKNOWN_VERTICAL = { maxClimbMs: null, ascentM: null, descentM: null };
+
+/** In SI units. A value that the track cannot give is null, although 0 is stored. */
+export function getSessionValues(session: LocalSession): SessionValues {
   const hasAltitude = session.maxAltM !== null || session.ascentM > 0 || session.descentM > 0;
-  return hasAltitude ? values : { ...values, maxClimbMs: null, ascentM: null, descentM: null };
+  return {
+    ...session,
+    durationS: getDurationS(session),
+    ...(session.pointCount < 2 && UNKNOWN_HORIZONTAL),
+    ...(!hasAltitude && UNKNOWN_VERTICAL),
+  };
 }
 
 /** The three values that sum up a session of `sport`, the most telling first. */

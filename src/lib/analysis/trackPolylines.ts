@@ -19,10 +19,11 @@ export interface TrackPolylineOptions {
   maxLineCount?: number;
 }
 
-export const TRACK_WIDTH_PT = 3;
+export const TRACK_WIDTH_PT = 2.5;
 export const TRACK_Z_INDEX = 2;
-const OUTLINE_WIDTH_PT = 5;
+const OUTLINE_WIDTH_PT = 4.5;
 const GAP_WIDTH_PT = 2;
+const GAP_Z_INDEX = 0;
 
 /** Joins consecutive coloured lines, so that only gaps split the track. */
 function joinRecordedLines(lines: readonly TrackLine[], color: string): TrackLine[] {
@@ -60,7 +61,7 @@ export function toMapPolylines(
     color: color ?? colors.secondaryText,
     widthPt: color ? TRACK_WIDTH_PT : GAP_WIDTH_PT,
     isDashed: color === null,
-    zIndex: TRACK_Z_INDEX,
+    zIndex: color ? TRACK_Z_INDEX : GAP_Z_INDEX,
   }));
   return [...outlines, ...strokes];
 }
