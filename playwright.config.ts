@@ -42,6 +42,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.ts' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -3,11 +3,10 @@ import { readdir } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
 import { interceptPhotoChunks } from './support/photoUploads';
+import { pressButton } from './support/trackActions';
 
 const CHUNK_BYTE_COUNT = 256 * 1024;
 const SESSION_TABLES = ['sessions', 'session_tracks', 'scores', 'photos', 'photo_chunks'];
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function openDrawerScreen(page, name) {
   await pressButton(page, 'Menu');

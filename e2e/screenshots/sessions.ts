@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { TEST_PASSWORD } from '../../dev/seed/apiUser';
 import { interceptPhotoChunks, refuseRequest } from '../support/photoUploads';
 import { defineScene, expect } from '../support/scene';
+import { pressButton } from '../support/trackActions';
 
 const DAY_MS = 86_400_000;
 const SESSION_LIST_URL = /\/sessions\?/;
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 defineScene('sessions-empty', async ({ launchApp }) => {
   const { page } = await launchApp({ account: 'guest', path: '/sessions' });
@@ -47,7 +43,7 @@ defineScene('sessions-delete', async ({ launchApp, createUser, captureState }) =
   const app = await launchApp({ account, path: '/sessions' });
   const { page } = app;
   const startTimeMs = Date.now() - 6 * DAY_MS;
-  await app.saveSession({ title: 'Morning ride', scenario: 'bike', durationS: 5400, startTimeMs });
+  await app.saveSession({ title: 'Morning ride', scenario: 'ride', durationS: 5400, startTimeMs });
   const sessionId = await app.saveSession({ title: 'Evening race', durationS: 4500 });
   await page.route(/\/sessions$/, () => undefined);
   await page.evaluate((id) => window.preview.services.sessionUploader.startUpload(id), sessionId);

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useListScoresQuery, type HighScoreEntry, type ListScoresApiArg } from '@/api/generated';
 import { spacing } from '@/constants/theme';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
+import { usePendingSessionChangeCount } from '@/hooks/usePendingSessionChangeCount';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUserId } from '@/hooks/useUserId';
 
@@ -26,11 +27,12 @@ export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
   const [selectedEntry, setSelectedEntry] = useState<HighScoreEntry | null>(null);
   const { currentData, error, refetch } = useListScoresQuery(filters);
   const isActive = useIsScreenActive();
+  const pendingChangeCount = usePendingSessionChangeCount();
 
-  // The drawer keeps this screen mounted, and an upload or deletion may have happened meanwhile.
+  // The drawer keeps this screen mounted, and an upload or deletion can arrive at any time.
   useEffect(() => {
     if (isActive) void refetch();
-  }, [isActive, refetch]);
+  }, [isActive, pendingChangeCount, refetch]);
 
   if (!currentData) {
     if (error) return <ErrorView error={error} subject="high scores" onRetry={refetch} />;

@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { spacing, touchTargets } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import type { LocalSession } from '@/lib/sessions/localSession';
@@ -46,7 +48,14 @@ export function EditSessionSheet({ session, onClose }: { session: LocalSession; 
     <Sheet
       isVisible
       title="Edit session"
-      accessory={<Button label="Save" isLoading={isPending} onPress={saveChanges} />}
+      accessory={
+        <Button
+          label="Save"
+          isLoading={isPending}
+          onPress={saveChanges}
+          style={styles.saveButton}
+        />
+      }
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {failureMessage && <Banner tone="danger" message={failureMessage} />}
@@ -65,3 +74,7 @@ export function EditSessionSheet({ session, onClose }: { session: LocalSession; 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  saveButton: { minHeight: touchTargets.regular, paddingHorizontal: spacing.xxl },
+});

@@ -1,4 +1,6 @@
-import { format, isSameMonth, isSameYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';

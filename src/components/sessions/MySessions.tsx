@@ -2,16 +2,17 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { usePendingSessionChangeCount } from '@/hooks/usePendingSessionChangeCount';
 import { useSessionRefresh, type SessionRefresh } from '@/hooks/useSessionRefresh';
 import { useUserId } from '@/hooks/useUserId';
-import { isSessionResource } from '@/lib/sessions/sessionContext';
 import { useGetSessionPageQuery } from '@/store/sessionApi';
 import { formatCount } from '@/utils/text';
 
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { ErrorView } from '../common/ErrorView';
 import { RefreshFailureBanner } from '../common/RefreshFailureBanner';
 import { Skeleton } from '../common/Skeleton';
@@ -59,17 +60,14 @@ function NoSessions({ hasSettled, isRefreshing, error, refresh }: SessionRefresh
       title="No sessions yet – tap Start."
       message="Each session you save appears here with its track, statistics and photos."
     >
-      <Button label="Go to Track" icon="play" onPress={() => router.navigate('/')} />
+      <Button label="Go to Track" onPress={() => router.navigate('/')} />
     </StateView>
   );
 }
 
 function SyncBanner({ error, refresh }: SessionRefresh) {
   const isOnline = useAppSelector((state) => state.services.isOnline);
-  const pendingCount = useAppSelector(
-    ({ services }) =>
-      services.pendingRequests.filter(({ resource }) => isSessionResource(resource)).length,
-  );
+  const pendingCount = usePendingSessionChangeCount();
   if (pendingCount === 0 || (isOnline && !error)) {
     return <RefreshFailureBanner error={error} onRetry={refresh} />;
   }
@@ -87,9 +85,14 @@ function Loading() {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
       {[1, 0.75, 0.55, 0.35, 0.2].map((opacity) => (
-        <View key={opacity} style={{ opacity }}>
-          <Skeleton height={98} radius={radii.md} />
-        </View>
+        <Card key={opacity} style={[styles.placeholder, { opacity }]}>
+          <Skeleton width={72} height={72} />
+          <View style={styles.placeholderLines}>
+            <Skeleton width="55%" height={14} />
+            <Skeleton width="70%" height={10} />
+            <Skeleton width="40%" height={20} />
+          </View>
+        </Card>
       ))}
     </View>
   );
@@ -104,4 +107,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
+  placeholder: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  placeholderLines: { flex: 1, gap: spacing.sm },
 });

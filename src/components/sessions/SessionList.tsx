@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { isSameMonth, startOfDay } from 'date-fns';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -14,7 +14,7 @@ const MESSAGES_BY_CODE: Partial<Record<UploadErrorCode, string>> = {
   invalid_photo: 'The photo’s file is damaged.',
   account_suspended: 'Your account is suspended.',
   storage_failure: 'It could not be read from this phone’s storage.',
-  photo_failed: 'The session is uploaded, but not all of its photos are.',
+  photo_failed: 'Some photos could not be uploaded.',
 };
 
 /** Why a session or photo was not uploaded, in the user's words. */
