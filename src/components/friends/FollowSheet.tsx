@@ -47,7 +47,7 @@ function FollowExplanation({ user: { id, displayName, isFollower }, onClose }: F
               ? 'They follow you, so you become friends'
               : 'If they follow back, you’re friends'
           }
-          description="Friends see each other’s live position and track, even with “Friends only”, plus battery and status. If one loses signal or needs help, the other keeps the last position for 24 hours."
+          description="Friends see each other’s live position and track, even when hidden from everyone else, plus battery and status. If one loses signal or needs help, the other keeps the last position for 24 hours."
         />
       </View>
       <RequestButtons

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Sheet } from '@/components/common/Sheet';
 import { AppMap } from '@/components/map/AppMap';
@@ -40,12 +39,12 @@ export function RiderMap({
   const preferences = useUnitPreferences();
   const ownUserId = useUserId();
   const openRider = useOpenRider();
-  const { width } = useSafeAreaFrame();
+  const [widthPt, setWidthPt] = useState(useWindowDimensions().width);
   const [listedUserIds, setListedUserIds] = useState<ReadonlySet<string> | null>(null);
 
   const { singleRiders, clusters } = useMemo(
-    () => clusterRiders(riders, visibleRegion, width),
-    [riders, visibleRegion, width],
+    () => clusterRiders(riders, visibleRegion, widthPt),
+    [riders, visibleRegion, widthPt],
   );
 
   const riderMarkers = useMemo(() => {
@@ -81,7 +80,10 @@ export function RiderMap({
     : [];
 
   return (
-    <>
+    <View
+      style={styles.map}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidthPt(layout.width)}
+    >
       <AppMap {...mapProps} markers={[...riderMarkers, ...ownMarkers]} />
       <Sheet
         isVisible={listedRiders.length > 0}
@@ -104,6 +106,8 @@ export function RiderMap({
           ))}
         </View>
       </Sheet>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

@@ -120,9 +120,11 @@ function RiderLabel({
         ]}
       >
         {alert ? (
-          <Icon name={alert.icon} size={30} color={textColor} />
+          <View style={styles.badge}>
+            <Icon name={alert.icon} size={26} color={textColor} />
+          </View>
         ) : (
-          <View style={[styles.disc, isHighlighted && styles.highlightedDisc]}>
+          <View style={[styles.badge, styles.disc, isHighlighted && styles.highlightedDisc]}>
             <SportIcon sport={sport} size={19} color={isHighlighted ? 'onAccent' : iconColor} />
           </View>
         )}
@@ -143,7 +145,7 @@ function RiderLabel({
           </View>
         </View>
       </View>
-      <View style={[styles.pointer, { borderTopColor: outlineColor }]} />
+      <View style={[styles.pointer, { borderTopColor: colors[alert?.fill ?? iconColor] }]} />
     </View>
   );
 }
@@ -176,11 +178,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
+  badge: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center' },
   disc: {
-    width: 32,
-    height: 32,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.full,
     backgroundColor: colors.raised,
   },
@@ -188,9 +187,9 @@ const useStyles = createThemedStyles((colors) => ({
   text: { maxWidth: 132 },
   readings: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   pointer: {
-    borderTopWidth: 7,
-    borderLeftWidth: 6,
-    borderRightWidth: 6,
+    borderTopWidth: 6,
+    borderLeftWidth: 5,
+    borderRightWidth: 5,
     borderLeftColor: 'transparent',
     borderRightColor: 'transparent',
   },

@@ -14,14 +14,16 @@ import { useLiveTrackPolylines } from '@/components/map/useLiveTrackPolylines';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
-import { useTheme } from '@/hooks/useTheme';
 import { useRecordingValues } from '@/hooks/useRecordingValues';
+import { useTheme } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
+import { buildTrackPolylines } from '@/lib/analysis/trackPolylines';
 import type { Recording } from '@/lib/recording/recording';
 import { type LiveTrack, NO_TRACK_POINTS } from '@/lib/riders/liveTrack';
 import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { compareRiders } from '@/lib/riders/riderMetrics';
+import { selectRecording } from '@/store/trackingSelectors';
 
 import { ComparisonTable, SIDE_COLORS } from './ComparisonTable';
 import { FittedMap } from './FittedMap';
@@ -41,7 +43,7 @@ export function CompareScreen({ userId }: { userId: string }) {
 
 function Comparison({ userId }: { userId: string }) {
   const query = useWatchedRider(userId);
-  const recording = useAppSelector((state) => state.services.recording);
+  const recording = useAppSelector(selectRecording);
   const rider = query.watched?.isAvailable ? query.watched.rider : null;
 
   return (
@@ -119,14 +121,10 @@ function BothTracksMap({
     idPrefix: 'other',
     color: otherColor,
   });
-  const ownPolylines = useLiveTrackPolylines(
-    ownPoints,
-    recording.session.sport,
-    recording.statistics,
-    {
-      idPrefix: 'own',
-      color: ownColor,
-    },
+  const ownSport = recording.session.sport;
+  const ownPolylines = useMemo(
+    () => buildTrackPolylines(ownPoints, ownSport, theme, { idPrefix: 'own', color: ownColor }),
+    [ownPoints, ownSport, theme, ownColor],
   );
   const coordinates = useMemo(
     () => [{ lat, lon }, ...otherPoints, ...ownPoints],

@@ -34,6 +34,33 @@ function useRotationStyle(angleDeg: number) {
   return useAnimatedStyle(() => ({ transform: [{ rotate: `${rotationDeg.get()}deg` }] }));
 }
 
+interface CardinalLetterProps {
+  letter: string;
+  angleDeg: number;
+  headingDeg: number;
+  insetPt: number;
+}
+
+/** Travels with the dial but stays upright, since a turned W reads as M or E. */
+function CardinalLetter({ letter, angleDeg, headingDeg, insetPt }: CardinalLetterProps) {
+  const uprightStyle = useRotationStyle(headingDeg - angleDeg);
+  return (
+    <View
+      style={[styles.layer, { paddingTop: insetPt, transform: [{ rotate: `${angleDeg}deg` }] }]}
+    >
+      <Animated.View style={uprightStyle}>
+        <AppText
+          variant="heading"
+          color={angleDeg === 0 ? 'text' : 'secondaryText'}
+          allowFontScaling={false}
+        >
+          {letter}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
 interface CompassDialProps {
   sizePt: number;
   /** The direction at the top of the dial. */
@@ -57,21 +84,13 @@ export function CompassDial({ sizePt, headingDeg, bearingDeg }: CompassDialProps
           <Path d={MAJOR_TICK_PATH} stroke={colors.secondaryText} strokeWidth={1.4} />
         </Svg>
         {CARDINAL_LETTERS.map((letter, index) => (
-          <View
+          <CardinalLetter
             key={letter}
-            style={[
-              styles.layer,
-              { paddingTop: sizePt * 0.085, transform: [{ rotate: `${index * 90}deg` }] },
-            ]}
-          >
-            <AppText
-              variant="heading"
-              color={index === 0 ? 'text' : 'secondaryText'}
-              allowFontScaling={false}
-            >
-              {letter}
-            </AppText>
-          </View>
+            letter={letter}
+            angleDeg={index * 90}
+            headingDeg={headingDeg}
+            insetPt={sizePt * 0.085}
+          />
         ))}
       </Animated.View>
       <Animated.View style={[styles.layer, arrowStyle]}>

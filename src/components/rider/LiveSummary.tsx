@@ -30,7 +30,7 @@ export function LiveSummary({ rider, isOwn }: { rider: Rider; isOwn: boolean }) 
     <>
       <AssistanceBanner
         rider={rider}
-        detail="No rescue service has been alerted. Tap Rescue to call one."
+        detail="Gustline alerts no rescue service. Tap Rescue to call one."
       />
       <RiderIdentity
         name={rider.displayName}
