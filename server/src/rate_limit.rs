@@ -27,6 +27,8 @@ pub struct RateLimits {
     pub auth_by_account: RateLimit<String>,
     /// The follow link, which has no user.
     pub public_by_address: RateLimit<IpAddr>,
+    /// Counted before the revocation check, so a revoked token cannot use up its user's limit.
+    pub requests_by_token: RateLimit<Uuid>,
     pub requests_by_user: RateLimit<Uuid>,
 }
 
@@ -36,6 +38,7 @@ impl RateLimits {
             auth_by_address: RateLimit::new("client address", config.auth_rate_limit_per_minute),
             auth_by_account: RateLimit::new("account", config.auth_rate_limit_per_minute),
             public_by_address: RateLimit::new("client address", config.user_rate_limit_per_minute),
+            requests_by_token: RateLimit::new("token", config.user_rate_limit_per_minute),
             requests_by_user: RateLimit::new("user", config.user_rate_limit_per_minute),
         }
     }
@@ -44,6 +47,7 @@ impl RateLimits {
         self.auth_by_address.limiter.retain_recent();
         self.auth_by_account.limiter.retain_recent();
         self.public_by_address.limiter.retain_recent();
+        self.requests_by_token.limiter.retain_recent();
         self.requests_by_user.limiter.retain_recent();
     }
 }

@@ -23,6 +23,10 @@ impl FromRequestParts<AppState> for AuthenticatedUser {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let SignedClaims(claims) = SignedClaims::from_request_parts(parts, state).await?;
         token::ensure_token_is_valid(&state.pool, claims.token_id, claims.user_id).await?;
+        state
+            .rate_limits
+            .requests_by_user
+            .count_request(&claims.user_id)?;
         Ok(Self {
             id: claims.user_id,
             token_id: claims.token_id,
@@ -43,8 +47,8 @@ impl FromRequestParts<AppState> for SignedClaims {
             .ok_or_else(ApiError::invalid_token)?;
         state
             .rate_limits
-            .requests_by_user
-            .count_request(&claims.user_id)?;
+            .requests_by_token
+            .count_request(&claims.token_id)?;
         Ok(Self(claims))
     }
 }

@@ -10,27 +10,41 @@ use crate::error::{ApiError, ApiResult};
 
 const TOKEN_LIFETIME: TimeDelta = TimeDelta::days(365);
 
+/// Kept short, because a live rider sends the token every 5 s over mobile data.
 #[derive(Serialize, Deserialize)]
 pub struct Claims {
-    #[serde(rename = "sub")]
+    #[serde(rename = "sub", with = "base64_uuid")]
     pub user_id: Uuid,
-    #[serde(rename = "jti")]
+    #[serde(rename = "jti", with = "base64_uuid")]
     pub token_id: Uuid,
-    #[serde(rename = "iat", with = "ts_seconds")]
-    pub issued_at: DateTime<Utc>,
     #[serde(rename = "exp", with = "ts_seconds")]
     pub expires_at: DateTime<Utc>,
 }
 
 impl Claims {
     pub fn new(user_id: Uuid, token_id: Uuid) -> Self {
-        let issued_at = Utc::now();
         Self {
             user_id,
             token_id,
-            issued_at,
-            expires_at: issued_at + TOKEN_LIFETIME,
+            expires_at: Utc::now() + TOKEN_LIFETIME,
         }
+    }
+}
+
+/// A UUID in 22 characters instead of 36.
+mod base64_uuid {
+    use base64::prelude::{BASE64_URL_SAFE_NO_PAD, Engine};
+    use serde::{Deserialize, Deserializer, Serializer, de::Error};
+    use uuid::Uuid;
+
+    pub fn serialize<S: Serializer>(id: &Uuid, serializer: S) -> Result<S::Ok, S::Error> {
+        serializer.serialize_str(&BASE64_URL_SAFE_NO_PAD.encode(id))
+    }
+
+    pub fn deserialize<'de, D: Deserializer<'de>>(deserializer: D) -> Result<Uuid, D::Error> {
+        let text = String::deserialize(deserializer)?;
+        let bytes = BASE64_URL_SAFE_NO_PAD.decode(text).map_err(Error::custom)?;
+        Uuid::from_slice(&bytes).map_err(Error::custom)
     }
 }
 
@@ -50,7 +64,7 @@ impl TokenCodec {
     }
 
     pub fn encode_token(&self, claims: &Claims) -> anyhow::Result<String> {
-        // `typ` is optional, and a live rider sends the token every 5 s.
+        // Omitting the optional `typ` saves 16 bytes per request.
         let header = Header {
             typ: None,
             ..Header::new(Algorithm::HS256)

@@ -1,16 +1,28 @@
-WITH accepted AS (
+WITH input AS (
+    SELECT
+        unnest($1::uuid[]) AS user_id,
+        unnest($2::uuid[]) AS token_id,
+        unnest($3::timestamptz[]) AS updated_at,
+        unnest($4::uuid[]) AS session_id,
+        unnest($5::integer[]) AS sequence_number,
+        unnest($6::sport[]) AS sport,
+        unnest($7::float8[]) AS lat,
+        unnest($8::float8[]) AS lon,
+        unnest($9::float8[]) AS accuracy_m,
+        unnest($10::float8[]) AS alt_m,
+        unnest($11::float8[]) AS speed_ms,
+        unnest($12::float8[]) AS climb_ms,
+        unnest($13::float8[]) AS avg_speed_ms,
+        unnest($14::float8[]) AS distance_m,
+        unnest($15::float8[]) AS ascent_m,
+        unnest($16::float8[]) AS descent_m,
+        unnest($17::float8[]) AS max_speed_ms,
+        unnest($18::float8[]) AS max_alt_m,
+        unnest($19::float8[]) AS max_climb_ms,
+        unnest($20::float8[]) AS battery_pct
+), accepted AS (
     SELECT input.*
-    FROM unnest(
-        $1::uuid[], $2::uuid[], $3::timestamptz[], $4::uuid[], $5::integer[], $6::sport[],
-        $7::float8[], $8::float8[], $9::float8[], $10::float8[], $11::float8[], $12::float8[],
-        $13::float8[], $14::float8[], $15::float8[], $16::float8[],
-        $17::float8[], $18::float8[], $19::float8[], $20::float8[]
-    ) AS input (
-        user_id, token_id, updated_at, session_id, sequence_number, sport,
-        lat, lon, accuracy_m, alt_m, speed_ms, climb_ms,
-        avg_speed_ms, distance_m, ascent_m, descent_m,
-        max_speed_ms, max_alt_m, max_climb_ms, battery_pct
-    )
+    FROM input
     JOIN valid_tokens AS token ON token.id = input.token_id AND token.user_id = input.user_id
     JOIN live_positions AS stored ON stored.user_id = input.user_id
     WHERE stored.session_id = input.session_id

@@ -9,7 +9,7 @@ use std::{
 use sqlx::{PgExecutor, PgPool};
 use tokio::{
     sync::{mpsc, oneshot},
-    time::{Instant, sleep_until},
+    time::{Instant, sleep_until, timeout},
 };
 use uuid::Uuid;
 
@@ -22,6 +22,8 @@ use crate::{
 const MAX_BATCH_SIZE: usize = 256;
 /// Lets a batch fill under moderate load. A position that finds the writer idle does not wait.
 const MIN_BATCH_INTERVAL: Duration = Duration::from_millis(4);
+/// Keeps a connection that hangs, as after a failover, from stopping all later batches.
+const BATCH_TIMEOUT: Duration = Duration::from_secs(10);
 const QUEUE_CAPACITY: usize = 4 * MAX_BATCH_SIZE;
 
 struct QueuedUpdate {
@@ -78,13 +80,14 @@ async fn process_queue(pool: PgPool, mut queue: mpsc::Receiver<QueuedUpdate>) {
 async fn write_first_update_per_user(
     pool: &PgPool,
     batch: &[QueuedUpdate],
-) -> sqlx::Result<HashSet<Uuid>> {
+) -> anyhow::Result<HashSet<Uuid>> {
     let mut updates = BTreeMap::new();
     for QueuedUpdate { update, .. } in batch {
         updates.entry(update.user_id).or_insert(update.as_ref());
     }
     let updates: Vec<_> = updates.into_values().collect();
-    Ok(write_positions(pool, &updates).await?.into_iter().collect())
+    let user_ids = timeout(BATCH_TIMEOUT, write_positions(pool, &updates)).await??;
+    Ok(user_ids.into_iter().collect())
 }
 
 /// Moves each rider and appends to their track. Takes at most one update per user, and returns

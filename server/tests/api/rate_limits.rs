@@ -2,7 +2,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::util::{PASSWORD, TestApp, TestResponse};
+use crate::util::{LiveSession, PASSWORD, TestApp, TestResponse};
 
 fn create_app(pool: PgPool, trusted_proxy_count: &str) -> TestApp {
     let variables = [
@@ -127,4 +127,30 @@ async fn limits_the_follow_link_per_address(pool: PgPool) {
     app.get(format!("/public/live/{}", Uuid::new_v4()))
         .await
         .assert_error(429, "rate_limited");
+}
+
+#[sqlx::test]
+async fn limits_positions_per_token(pool: PgPool) {
+    let app = create_app(pool, "0");
+    let rider = app.create_user("Mia").await;
+
+    let session = LiveSession::start(&rider).await;
+
+    session.publish(1).await.assert_error(429, "rate_limited");
+}
+
+#[sqlx::test]
+async fn revoked_token_does_not_use_up_the_limit_of_its_user(pool: PgPool) {
+    let app = create_app(pool, "0");
+    let lost_phone = app.create_user("Mia").await;
+    app.execute_for_user(&lost_phone, "DELETE FROM tokens WHERE user_id = $1")
+        .await;
+
+    lost_phone.get("/me").await.assert_status(401);
+
+    app.add_device(&lost_phone)
+        .await
+        .get("/me")
+        .await
+        .assert_status(200);
 }
