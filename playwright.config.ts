@@ -41,6 +41,7 @@ export default defineConfig({
     },
   },
   projects: [
+    { name: 'benchmarks', testDir: 'dev/bench', testMatch: '*.spec.ts' },
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: '*.ts' },
     {

@@ -26,7 +26,10 @@ export function buildServer(): string {
   return `${JSON.parse(metadata).target_directory}/debug/gustline-server`;
 }
 
-/** A development bundle: it builds faster, and React reports faults that would crash a phone. */
+/**
+ * A development bundle: it builds faster, and React reports faults that would crash a phone.
+ * Benchmarks set `PREVIEW_MODE=production`.
+ */
 export function buildPreview(): void {
   console.log('Building the preview');
   runCommand(
@@ -36,8 +39,7 @@ export function buildPreview(): void {
       'expo',
       'export',
       '--platform=web',
-      '--dev',
-      '--no-minify',
+      ...(process.env.PREVIEW_MODE === 'production' ? [] : ['--dev', '--no-minify']),
       `--output-dir=${PREVIEW_BUILD_DIRECTORY}`,
     ],
     EXPO_ENV,
