@@ -59,7 +59,7 @@ it('field case 10: a 90 s old fix that arrives now shows its age and the offline
 
   await scenario.advanceTime(5);
 
-  expect(await screen.findByText('Last seen 1 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Last seen 90 s ago')).toBeOnTheScreen();
   expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
 });
 

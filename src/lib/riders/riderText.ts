@@ -33,9 +33,13 @@ export function formatDistanceAway(
   return `${formatCompactValue('range', computeDistanceM(ownPosition, rider), preferences)} away`;
 }
 
-/** "Last seen 4 min ago". */
+// "1 min" would not tell a rider just past the online limit from one twice as old.
+const MAX_EXACT_AGE_S = 119;
+
+/** "Last seen 90 s ago" or "Last seen 4 min ago". */
 export function formatLastSeen(rider: Rider, nowMs: number): string {
-  return `Last seen ${formatAge(computeAgeS(rider, nowMs))} ago`;
+  const ageS = Math.floor(computeAgeS(rider, nowMs));
+  return `Last seen ${ageS <= MAX_EXACT_AGE_S ? `${ageS} s` : formatAge(ageS)} ago`;
 }
 
 /** Joins the parts that are present. */
