@@ -14,7 +14,9 @@ import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { startServer } from './serverProcess';
 
 // The default address lets a phone on the same network reach the server.
-const { BIND_ADDRESS = '0.0.0.0:4000', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const BIND_ADDRESS = process.env.BIND_ADDRESS || '0.0.0.0:4000';
+const METRO_PORT = process.env.METRO_PORT || '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT || '8082';
 const MAIL_DIRECTORY = path.join(DATA_DIRECTORY, 'mail');
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
@@ -87,7 +89,7 @@ async function runDevelopmentStack(): Promise<void> {
     const simulation = await seedAndSimulate(server.apiUrl);
     const bundlers = startBundlers(server.apiUrl, publicUrl.hostname !== '127.0.0.1');
     console.log(`
-  Browser preview   ${PREVIEW_URL} (the first load takes about a minute)
+  Browser preview   ${PREVIEW_URL} (the first load takes a minute or two)
   Test login        ${TEST_LOGINS[0].email} / ${TEST_PASSWORD}
   Follow page       ${simulation.followUrl}
   Server            ${publicUrl.origin}

@@ -43,7 +43,7 @@ const GRANTED_PERMISSIONS: Partial<PreviewSettings> = {
 const REFUSED_REQUEST_PATTERN = /^Failed to load resource/;
 
 export const test = baseTest.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from this pattern.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from it.
   backend: async ({}, provide) => {
     const backend = await startTestBackend(process.env.SERVER_BINARY, {
       CORS_ORIGINS: process.env.PREVIEW_URL,

@@ -10,11 +10,9 @@ const COLOR_SCHEMES = { dark: 'dark', daylight: 'light' } as const;
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const ANIMATION_DURATION_MS = 600;
 
-const {
-  SCREENSHOT_DIRECTORY = 'test-results',
-  SCREENSHOT_SMALL,
-  SCREENSHOT_LARGE_TEXT,
-} = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'test-results';
+const IS_SMALL = Boolean(process.env.SCREENSHOT_SMALL);
+const HAS_LARGE_TEXT = Boolean(process.env.SCREENSHOT_LARGE_TEXT);
 
 /** A browser has no font scale, so this sets 200 % with the limits of AppText. Icons keep their size. */
 function enlargeText() {
@@ -33,9 +31,9 @@ function enlargeText() {
 }
 
 async function captureThemes(page: Page, name: string) {
-  const suffix = (SCREENSHOT_SMALL ? '-small' : '') + (SCREENSHOT_LARGE_TEXT ? '-large-text' : '');
-  if (SCREENSHOT_SMALL) await page.setViewportSize(SMALL_VIEWPORT);
-  if (SCREENSHOT_LARGE_TEXT) await page.evaluate(enlargeText);
+  const suffix = (IS_SMALL ? '-small' : '') + (HAS_LARGE_TEXT ? '-large-text' : '');
+  if (IS_SMALL) await page.setViewportSize(SMALL_VIEWPORT);
+  if (HAS_LARGE_TEXT) await page.evaluate(enlargeText);
   for (const [theme, colorScheme] of Object.entries(COLOR_SCHEMES)) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -10,7 +10,7 @@ interface SelectProps<Value> {
   /** Labels by value. */
   options: Record<Value & string, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectField<Value extends string>({
