@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { enlargeText } from './enlargeText';
 import { type Fixtures, test } from './fixtures';
 
 export { expect } from './fixtures';
@@ -13,22 +14,6 @@ const ANIMATION_DURATION_MS = 600;
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'test-results';
 const IS_SMALL = Boolean(process.env.SCREENSHOT_SMALL);
 const HAS_LARGE_TEXT = Boolean(process.env.SCREENSHOT_LARGE_TEXT);
-
-/** A browser has no font scale, so this sets 200 % with the limits of AppText. Icons keep their size. */
-function enlargeText() {
-  const texts = [...document.querySelectorAll<HTMLElement>('body :not([data-is-enlarged])')]
-    .map((element) => {
-      const { fontFamily, fontSize, lineHeight, textTransform } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight, textTransform };
-    })
-    .filter(({ fontFamily }) => fontFamily.includes('Barlow'));
-  for (const { element, fontFamily, fontSize, lineHeight, textTransform } of texts) {
-    const scale = fontFamily.includes('Condensed') ? 1.15 : textTransform === 'uppercase' ? 1.3 : 2;
-    element.dataset.isEnlarged = 'true';
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-  }
-}
 
 async function captureThemes(page: Page, name: string) {
   const suffix = (IS_SMALL ? '-small' : '') + (HAS_LARGE_TEXT ? '-large-text' : '');

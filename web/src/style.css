@@ -232,7 +232,7 @@ body,
 
 #metrics {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(6.25rem, 100%), 1fr));
   gap: 16px 8px;
 }
 
