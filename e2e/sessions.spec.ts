@@ -79,7 +79,7 @@ test('a session with a photo goes from recording to a second phone to deletion',
     });
 
     await pressButton(page, 'Upload');
-    await expect(page.getByText(/^Waiting \d+ %$/)).toBeVisible();
+    await expect(page.getByText(/^Waiting \d+\s%$/)).toBeVisible();
     expect(await backend.queryDatabase('SELECT received_byte_count FROM photos')).toEqual([
       { received_byte_count: cutOffset },
     ]);
@@ -113,4 +113,22 @@ test('a session with a photo goes from recording to a second phone to deletion',
     await firstPhone.relaunch('/sessions');
     await expect(page.getByText('No sessions yet – tap Start.')).toBeVisible();
   });
+});
+
+test('My Sessions loads older sessions as it is scrolled', async ({ launchApp }) => {
+  const app = await launchApp({ account: 'guest', path: '/settings' });
+  const { page } = app;
+  for (let ageDays = 1; ageDays <= 45; ageDays++) {
+    const startTimeMs = Date.now() - ageDays * 86_400_000;
+    await app.saveSession({ title: `Day ${ageDays}`, durationS: 60, startTimeMs });
+  }
+  await openDrawerScreen(page, 'My Sessions');
+  await page.getByText('Day 1', { exact: true }).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Day 45')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await expect(page.getByText('Day 1', { exact: true })).toHaveCount(0);
 });

@@ -48,6 +48,7 @@ defineScene('sessions-delete', async ({ launchApp, createUser, captureState }) =
   await page.route(/\/sessions$/, () => undefined);
   await page.evaluate((id) => window.preview.services.sessionUploader.startUpload(id), sessionId);
   await expect(page.getByText('Harbour runs')).toBeVisible();
+  await expect(page.getByText('Uploading')).toBeVisible();
   await captureState(page, 'sessions-list');
 
   await app.updateSettings({ network: 'offline' });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { buildThumbnailLines } from '@/lib/analysis/trackLines';
+import { buildArtworkLines } from '@/lib/analysis/trackLines';
 import { offsetCoordinate } from '@/utils/geodesy';
 
 import { TrackShape } from '../map/TrackShape';
@@ -11,7 +11,7 @@ const SAMPLE_COUNT = 720;
 const RUN_COUNT = 9;
 
 /** Runs back and forth across the wind, fastest in the middle, with a gybe at each end. */
-const ARTWORK_LINES = buildThumbnailLines(
+const ARTWORK_LINES = buildArtworkLines(
   Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const progress = index / SAMPLE_COUNT;
     const phase = progress * RUN_COUNT * 2 * Math.PI;

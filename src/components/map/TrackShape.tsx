@@ -6,7 +6,7 @@ import type { TrackLine } from '@/lib/analysis/trackLines';
 import { buildTrackShapePaths } from '@/lib/analysis/trackShapePaths';
 
 interface TrackShapeProps {
-  /** From `buildTrackLines`, or from `buildThumbnailLines` for bare coordinates. */
+  /** From `buildTrackLines`; for bare coordinates, `buildThumbnailLines` or `buildArtworkLines`. */
   lines: readonly TrackLine[];
   width: number;
   height: number;

@@ -12,7 +12,6 @@ import { formatMeasurement, formatNumber, joinMeasurement, type Measurement } fr
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { MetricGrid } from '../common/MetricGrid';
 
 function useFormattedTotals({ distanceM, durationS }: SessionTotals) {
   const minutes = Math.round(durationS / 60);
@@ -30,19 +29,23 @@ export function MonthSummaryCard({ totals }: { totals: SessionTotals }) {
       <AppText role="heading" variant="label" color="secondaryText">
         This month
       </AppText>
-      <MetricGrid>
+      <View style={styles.tiles}>
         <TotalTile label="Sessions" value={formatNumber(totals.sessionCount)} unit="" />
         <TotalTile label="Distance" {...distance} />
         <TotalTile label="Time" {...time} />
-      </MetricGrid>
+      </View>
     </Card>
   );
 }
 
 function TotalTile({ label, value, unit }: Measurement & { label: string }) {
   return (
-    <View accessible aria-label={`${label} this month: ${joinMeasurement({ value, unit })}`}>
-      <AppText variant="numeralMedium" numberOfLines={1} adjustsFontSizeToFit>
+    <View
+      accessible
+      aria-label={`${label} this month: ${joinMeasurement({ value, unit })}`}
+      style={styles.tile}
+    >
+      <AppText variant="numeralMedium">
         {value}
         <AppText variant="unit" color="secondaryText" maxFontSizeMultiplier={1.15}>
           {` ${unit}`}
@@ -85,6 +88,8 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginBottom: spacing.sm,
   },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,13 +3,12 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { subDays } from 'date-fns/subDays';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
-import { radii, spacing, type ColorRole } from '@/constants/theme';
+import { spacing, type ColorRole } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { LocalSession, SessionStatus } from '@/lib/sessions/localSession';
 import { formatMeasurement, joinMeasurement } from '@/utils/units';
@@ -18,12 +17,11 @@ import { AppText } from '../common/AppText';
 import { SportIcon } from '../common/Icon';
 import { MeasurementText } from '../common/MeasurementText';
 import { Pill } from '../common/Pill';
-import { Touchable } from '../common/Touchable';
+import { DeletableRow } from './DeletableRow';
 import { SessionThumbnail } from './SessionThumbnail';
-import { SwipeToDelete } from './SwipeToDelete';
 
 /** A narrower screen has no room for a second value beside the badge. */
-const MIN_WIDTH_FOR_HIGHLIGHT_PT = 375;
+const MIN_WIDTH_FOR_HIGHLIGHT_PT = 384;
 
 const BADGES: Record<SessionStatus | 'waiting', { label: string; color: ColorRole }> = {
   recording: { label: 'Recording', color: 'accent' },
@@ -57,7 +55,6 @@ export const SessionRow = memo(function SessionRow({
   todayMs,
   onDelete,
 }: SessionRowProps) {
-  const styles = useStyles();
   const router = useRouter();
   const unitPreferences = useUnitPreferences();
   const hasHighlight = useWindowDimensions().width >= MIN_WIDTH_FOR_HIGHLIGHT_PT;
@@ -68,62 +65,48 @@ export const SessionRow = memo(function SessionRow({
   const start = formatStart(session.startedAtMs, todayMs);
   const highlight = selectHighlight(session);
   const distance = joinMeasurement(formatMeasurement('distance', distanceM, unitPreferences));
-  const requestDeletion = () => onDelete(session);
 
   return (
-    <SwipeToDelete itemId={id} label={`Delete ${title}`} onDelete={requestDeletion}>
-      <Touchable
-        aria-label={[title, SPORTS[sport].label, start, distance, badge.label].join(', ')}
-        accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
-        onAccessibilityAction={requestDeletion}
-        onPress={() => router.navigate(`/session/${id}`)}
-        onLongPress={requestDeletion}
-        style={styles.card}
-      >
-        <SessionThumbnail thumbnailPolyline={session.thumbnailPolyline} sport={sport} />
-        <View style={styles.details}>
-          <AppText variant="heading" numberOfLines={1}>
-            {title}
+    <DeletableRow
+      itemId={id}
+      label={[title, SPORTS[sport].label, start, distance, badge.label].join(', ')}
+      deleteLabel={`Delete ${title}`}
+      onPress={() => router.navigate(`/session/${id}`)}
+      onDelete={() => onDelete(session)}
+    >
+      <SessionThumbnail thumbnailPolyline={session.thumbnailPolyline} sport={sport} />
+      <View style={styles.details}>
+        <AppText variant="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        <View style={styles.subtitle}>
+          <SportIcon sport={sport} size={15} color="secondaryText" />
+          <AppText variant="caption" color="secondaryText" style={styles.subtitleText}>
+            {`${SPORTS[sport].label} · ${start}`}
           </AppText>
-          <View style={styles.subtitle}>
-            <SportIcon sport={sport} size={15} color="secondaryText" />
-            <AppText variant="caption" color="secondaryText" style={styles.subtitleText}>
-              {`${SPORTS[sport].label} · ${start}`}
-            </AppText>
-          </View>
-          <View style={styles.values}>
-            <MeasurementText
-              quantity="distance"
-              value={distanceM}
-              variant="numeralSmall"
-              isCompact={distanceM >= 10_000}
-            />
-            {hasHighlight && (
-              <MeasurementText
-                quantity={METRICS[highlight].quantity}
-                value={session[highlight]}
-                variant="numeralSmall"
-              />
-            )}
-            <Pill {...badge} style={styles.badge} />
-          </View>
         </View>
-      </Touchable>
-    </SwipeToDelete>
+        <View style={styles.values}>
+          <MeasurementText
+            quantity="distance"
+            value={distanceM}
+            variant="numeralSmall"
+            isCompact={distanceM >= 10_000}
+          />
+          {hasHighlight && (
+            <MeasurementText
+              quantity={METRICS[highlight].quantity}
+              value={session[highlight]}
+              variant="numeralSmall"
+            />
+          )}
+          <Pill {...badge} style={styles.badge} />
+        </View>
+      </View>
+    </DeletableRow>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   details: { flex: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitleText: { flexShrink: 1 },
@@ -135,4 +118,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: 2,
   },
   badge: { marginLeft: 'auto' },
-}));
+});

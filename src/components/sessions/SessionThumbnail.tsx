@@ -2,9 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, themes } from '@/constants/theme';
-import { buildThumbnailLines } from '@/lib/analysis/trackLines';
 import type { LocalSession } from '@/lib/sessions/localSession';
-import { decodeThumbnailPolyline } from '@/lib/sessions/thumbnailPolyline';
+import { buildThumbnailLines } from '@/lib/sessions/thumbnailLines';
 
 import { SportIcon } from '../common/Icon';
 import { TrackShape } from '../map/TrackShape';
@@ -15,14 +14,11 @@ export function SessionThumbnail({
   thumbnailPolyline,
   sport,
 }: Pick<LocalSession, 'thumbnailPolyline' | 'sport'>) {
-  const lines = useMemo(
-    () => buildThumbnailLines(decodeThumbnailPolyline(thumbnailPolyline)),
-    [thumbnailPolyline],
-  );
+  const lines = useMemo(() => buildThumbnailLines(thumbnailPolyline), [thumbnailPolyline]);
   return (
     <View style={styles.thumbnail}>
       {lines.length > 0 ? (
-        <TrackShape lines={lines} width={SIZE_PT} height={SIZE_PT} strokeWidth={1.5} padding={7} />
+        <TrackShape lines={lines} width={SIZE_PT} height={SIZE_PT} strokeWidth={1.25} padding={7} />
       ) : (
         <SportIcon sport={sport} size={32} color="onPhoto" />
       )}

@@ -39,8 +39,8 @@ export function UploadButton({ session, onPress }: { session: LocalSession; onPr
         style={styles.status}
       >
         <View style={[styles.progress, { width: `${progressPct}%` }]} />
-        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15}>
-          {progressPct > 0 ? `${label} ${progressPct} %` : `${label}…`}
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={1.15} style={styles.progressLabel}>
+          {progressPct > 0 ? `${label} ${progressPct}\u00a0%` : `${label}…`}
         </AppText>
       </View>
     );
@@ -71,6 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  progressLabel: { flexShrink: 1, marginHorizontal: spacing.md, textAlign: 'center' },
   progress: {
     position: 'absolute',
     top: 0,

@@ -109,8 +109,8 @@ export function buildTrackLines(
   });
 }
 
-/** For a thumbnail or artwork, which has no speeds: the longer a leg, the warmer its colour. */
-export function buildThumbnailLines(coordinates: readonly Coordinate[]): TrackLine[] {
+/** For artwork, which has no speeds: the longer a leg, the warmer its colour. */
+export function buildArtworkLines(coordinates: readonly Coordinate[]): TrackLine[] {
   const legs = coordinates.flatMap((end, index) => {
     const start = coordinates[index - 1];
     return start ? [{ coordinates: [start, end], lengthM: computeDistanceM(start, end) }] : [];

@@ -1,9 +1,9 @@
-import { buildThumbnailLines } from './trackLines';
+import { buildArtworkLines } from './trackLines';
 import { buildTrackShapePaths } from './trackShapePaths';
 
 const FRAME = { width: 100, height: 60, padding: 10 };
 const drawPath = (...coordinates) =>
-  buildTrackShapePaths(buildThumbnailLines(coordinates), FRAME)[0].path;
+  buildTrackShapePaths(buildArtworkLines(coordinates), FRAME)[0].path;
 
 test('fits a track into the frame with north up', () => {
   expect(drawPath({ lat: 46, lon: 7 }, { lat: 46.01, lon: 7 })).toBe('M50.0,50.0L50.0,10.0');
