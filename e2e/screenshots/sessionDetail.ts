@@ -1,6 +1,5 @@
-import type { Locator } from '@playwright/test';
-
 import { generateFixes } from '../../dev/scenarios/scenarios';
+import { dragAcross } from '../support/drag';
 import { defineScene, expect } from '../support/scene';
 
 const START_TIME_MS = Date.parse('2026-06-12T15:21:00Z');
@@ -13,16 +12,7 @@ async function openSession(launchApp, options) {
   return app.page;
 }
 
-async function dragAcross(target: Locator, fromFraction: number, toFraction: number) {
-  const { x, y, width, height } = await target.boundingBox();
-  const { mouse } = target.page();
-  await mouse.move(x + width * fromFraction, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width * toFraction, y + height / 2, { steps: 8 });
-  await mouse.up();
-}
-
-defineScene('session-detail-kite', async ({ launchApp, captureState }) => {
+defineScene('session-detail-trimmed', async ({ launchApp, captureState }) => {
   const page = await openSession(launchApp, {
     title: 'Evening race',
     durationS: 4500,
@@ -82,5 +72,24 @@ defineScene('session-detail-no-points', ({ launchApp }) =>
 defineScene('session-detail-missing', async ({ launchApp }) => {
   const { page } = await launchApp({ account: 'guest', path: '/session/unknown' });
   await expect(page.getByText('Session not found')).toBeVisible();
+  return page;
+});
+
+defineScene('session-detail-offline', async ({ createUser, launchApp, captureState }) => {
+  const account = await createUser('Mara Keller');
+  const { id } = await account.uploadSession({ title: 'From my other phone' });
+  let failRequests;
+  const failure = new Promise((resolve) => (failRequests = resolve));
+  const { page } = await launchApp({
+    account,
+    path: '/sessions',
+    preparePage: (newPage) =>
+      newPage.route(`**/sessions/${id}`, (route) => failure.then(() => route.abort())),
+  });
+  await page.getByRole('button', { name: /^From my other phone/ }).click();
+  await expect(page.getByLabel('Loading the track')).toBeVisible();
+  await captureState(page, 'session-detail-loading');
+  failRequests();
+  await expect(page.getByText('This track isn’t on this phone yet.')).toBeVisible();
   return page;
 });

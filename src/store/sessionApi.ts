@@ -1,11 +1,13 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
+import type { Sport } from '@/api/generated';
+import { listPersonalBests, type PersonalBest } from '@/lib/analysis/personalBests';
 import type { AppServices } from '@/lib/appServices';
 import type { LocalPhoto } from '@/lib/photos/localPhoto';
 import { listPhotos } from '@/lib/photos/photoRepository';
 import type { LocalSession } from '@/lib/sessions/localSession';
 import { readSessionPage, type SessionPage } from '@/lib/sessions/sessionMonths';
-import { countUnsentSessions, listVisibleSessions } from '@/lib/sessions/sessionRepository';
+import { countUnsentSessions } from '@/lib/sessions/sessionRepository';
 import { listRecordedPoints, listTrackPoints } from '@/lib/sessions/trackPointRepository';
 import type { TrackPoint } from '@/utils/trackPoint';
 
@@ -45,9 +47,9 @@ const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all })
       ),
       providesTags: ['Tracks'],
     }),
-    listLocalSessions: build.query<LocalSession[], void>({
-      queryFn: createLocalQuery(({ database, account }) =>
-        listVisibleSessions(database, account.getUserId()),
+    listPersonalBests: build.query<PersonalBest[], Sport>({
+      queryFn: createLocalQuery(({ database, account }, sport: Sport) =>
+        listPersonalBests(database, account.getUserId(), sport),
       ),
       providesTags: ['Sessions'],
     }),
@@ -76,7 +78,7 @@ export const {
   useGetLocalSessionQuery,
   useGetSessionTrackQuery,
   useGetRecordedTrackQuery,
-  useListLocalSessionsQuery,
+  useListPersonalBestsQuery,
   useGetSessionPageQuery,
   useCountUnsentSessionsQuery,
   useListSessionPhotosQuery,

@@ -1,14 +1,14 @@
 import { format } from 'date-fns';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DISCIPLINES } from '@/constants/disciplines';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
 import { touchTargets } from '@/constants/theme';
-import { earnsBadge, findPersonalBests } from '@/lib/analysis/personalBests';
+import { earnsBadge } from '@/lib/analysis/personalBests';
 import type { LocalSession } from '@/lib/sessions/localSession';
-import { useListLocalSessionsQuery } from '@/store/sessionApi';
+import { useListPersonalBestsQuery } from '@/store/sessionApi';
 
 import { ListRow } from '../common/ListRow';
 import { MeasurementText } from '../common/MeasurementText';
@@ -18,9 +18,8 @@ import { Touchable } from '../common/Touchable';
 
 /** Shown while `session` holds a best of its sport. It opens the list of that sport's bests. */
 export function PersonalBestBadge({ session: { id, sport } }: { session: LocalSession }) {
-  const { data: sessions } = useListLocalSessionsQuery();
+  const { currentData: bests = [] } = useListPersonalBestsQuery(sport);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const bests = useMemo(() => findPersonalBests(sessions ?? [], sport), [sessions, sport]);
   if (!bests.some((best) => best.session.id === id && earnsBadge(best))) return null;
 
   return (

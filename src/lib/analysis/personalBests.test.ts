@@ -1,11 +1,15 @@
+import { createSqlConnection } from '../../../dev/device/sqlConnection';
 import { createLocalSession } from '../sessions/localSession';
-import { earnsBadge, findPersonalBests } from './personalBests';
+import { insertSession } from '../sessions/sessionRepository';
+import { Database } from '../storage/database';
+import { earnsBadge, listPersonalBests } from './personalBests';
 
 const createSession = (id, { startedAtMs = 0, ...fields }) =>
   createLocalSession({
     id,
     ownerId: null,
     sport: 'kite',
+    status: 'saved',
     title: id,
     pointCount: 100,
     startedAtMs,
@@ -13,35 +17,45 @@ const createSession = (id, { startedAtMs = 0, ...fields }) =>
     ...fields,
   });
 
-const findHolders = (sessions) =>
-  Object.fromEntries(
-    findPersonalBests(sessions, 'kite').map((best) => [best.discipline, best.session.id]),
-  );
+async function findHolders(sessions) {
+  const database = new Database(createSqlConnection);
+  for (const session of sessions) await insertSession(database, session);
+  const bests = await listPersonalBests(database, null, 'kite');
+  return Object.fromEntries(bests.map((best) => [best.discipline, best.session.id]));
+}
 
-test('finds the best session of each discipline that has a value', () => {
+test('finds the best session of each discipline that has a value', async () => {
   const sessions = [
     createSession('fast', { maxSpeedMs: 15, distanceM: 1000 }),
     createSession('far', { maxSpeedMs: 10, distanceM: 9000 }),
   ];
 
-  expect(findHolders(sessions)).toEqual({ max_speed: 'fast', distance: 'far' });
+  expect(await findHolders(sessions)).toEqual({ max_speed: 'fast', distance: 'far' });
 });
 
-test('ignores other sports', () => {
-  expect(findHolders([createSession('ride', { sport: 'bike', maxSpeedMs: 20 })])).toEqual({});
+test('ignores other sports', async () => {
+  expect(await findHolders([createSession('ride', { sport: 'bike', maxSpeedMs: 20 })])).toEqual({});
 });
 
-test('gives a tie to the earlier session', () => {
+test("ignores another account's sessions", async () => {
+  expect(await findHolders([createSession('other', { ownerId: 'other', maxSpeedMs: 20 })])).toEqual(
+    {},
+  );
+});
+
+test('gives a tie to the earlier session', async () => {
   const sessions = [
     createSession('later', { startedAtMs: 1e9, maxSpeedMs: 15 }),
     createSession('earlier', { maxSpeedMs: 15 }),
   ];
 
-  expect(findHolders(sessions)).toEqual({ max_speed: 'earlier' });
+  expect(await findHolders(sessions)).toEqual({ max_speed: 'earlier' });
 });
 
-test('ignores a session that is too short to upload', () => {
-  expect(findHolders([createSession('short', { endedAtMs: 40_000, maxSpeedMs: 15 })])).toEqual({});
+test('ignores a session that is too short to upload', async () => {
+  expect(
+    await findHolders([createSession('short', { endedAtMs: 40_000, maxSpeedMs: 15 })]),
+  ).toEqual({});
 });
 
 test.each([

@@ -3,7 +3,9 @@ import { DISCIPLINE_IDS, DISCIPLINES } from '@/constants/disciplines';
 import { SPORTS } from '@/constants/sports';
 
 import type { LocalSession } from '../sessions/localSession';
-import { isTooShortToUpload } from '../upload/uploadStatus';
+import { getBestSession } from '../sessions/sessionRepository';
+import type { SqlExecutor } from '../storage/database';
+import { MIN_UPLOAD_DURATION_S, MIN_UPLOAD_POINT_COUNT } from '../upload/uploadStatus';
 
 export interface PersonalBest {
   discipline: Discipline;
@@ -13,20 +15,25 @@ export interface PersonalBest {
 }
 
 /** The best session of `sport` in each discipline that has a value above 0. */
-export function findPersonalBests(sessions: readonly LocalSession[], sport: Sport): PersonalBest[] {
-  // As on the high scores, the earlier session wins a tie and a very short one does not count.
-  const candidates = sessions
-    .filter((session) => session.sport === sport && !isTooShortToUpload(session))
-    .sort((first, second) => first.startedAtMs - second.startedAtMs);
-
-  return DISCIPLINE_IDS.flatMap((discipline) => {
-    let best: PersonalBest | null = null;
-    for (const session of candidates) {
-      const value: number = session[DISCIPLINES[discipline].metric] ?? 0;
-      if (value > (best?.value ?? 0)) best = { discipline, value, session };
-    }
-    return best ?? [];
-  });
+export async function listPersonalBests(
+  executor: SqlExecutor,
+  userId: string | null,
+  sport: Sport,
+): Promise<PersonalBest[]> {
+  // As on the high scores, a session that is too short to upload does not count.
+  const filter = {
+    sport,
+    minDurationS: MIN_UPLOAD_DURATION_S,
+    minPointCount: MIN_UPLOAD_POINT_COUNT,
+  };
+  const bests: PersonalBest[] = [];
+  for (const discipline of DISCIPLINE_IDS) {
+    const { metric } = DISCIPLINES[discipline];
+    const session = await getBestSession(executor, userId, metric, filter);
+    const value = session?.[metric] ?? 0;
+    if (session && value > 0) bests.push({ discipline, value, session });
+  }
+  return bests;
 }
 
 /** On water, altitude, climb and ascent are GPS noise, so a best in them earns no badge. */

@@ -1,5 +1,7 @@
+import type { Sport } from '@/api/generated';
 import type { SqlValue } from '@/device/deviceServices';
 
+import type { SessionStatistics } from '../statistics/statisticsAccumulator';
 import type { SqlExecutor } from '../storage/database';
 import { TableMapping } from '../storage/tableMapping';
 import type { LocalSession } from './localSession';
@@ -97,6 +99,22 @@ export async function getVisibleSession(
 ): Promise<LocalSession | null> {
   const clauses = `WHERE ${IS_VISIBLE_SQL} AND id = ?`;
   const [session] = await selectSessions(executor, clauses, [userId, id]);
+  return session ?? null;
+}
+
+/** The visible session with the highest `field`. The earlier one wins a tie. */
+export async function getBestSession(
+  executor: SqlExecutor,
+  userId: string | null,
+  field: keyof SessionStatistics,
+  filter: { sport: Sport; minDurationS: number; minPointCount: number },
+): Promise<LocalSession | null> {
+  const [session] = await selectSessions(
+    executor,
+    `WHERE ${IS_VISIBLE_SQL} AND sport = ? AND ended_at_ms - started_at_ms >= ? AND point_count >= ?
+     ORDER BY ${field} DESC, started_at_ms LIMIT 1`,
+    [userId, filter.sport, filter.minDurationS * 1000, filter.minPointCount],
+  );
   return session ?? null;
 }
 
