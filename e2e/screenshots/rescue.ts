@@ -13,9 +13,8 @@ async function openRescue(
     settings: { ...(position && { gpsSource: 'none' }), ...settings },
   });
   if (position) {
-    await app.loadTrack([
-      { ...position, timestampMs: 0, accuracyM: 4, speedMs: 0, courseDeg: null },
-    ]);
+    const fix = { ...position, accuracyM: 4, speedMs: 0, courseDeg: null };
+    await app.loadTrack([0, 1000].map((timestampMs) => ({ ...fix, timestampMs })));
     await app.advanceTime(2);
   }
   await app.navigateTo(`/rescue${query}`);

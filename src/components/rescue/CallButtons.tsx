@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import type { RescueContact } from '@/constants/rescueNumbers';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { RescueContacts } from '@/lib/rescue/rescueContacts';
@@ -15,12 +16,17 @@ interface CallButtonsProps {
   onCall(phoneNumber: string): void;
 }
 
+/** No-break spaces keep the number on one line. */
+function describeContact({ label, number }: RescueContact): string {
+  return `${label} · ${number.replaceAll(' ', '\u00A0')}`;
+}
+
 export function CallButtons({
   contacts: { primary, alternatives, instruction },
   onCall,
 }: CallButtonsProps) {
   const styles = useStyles();
-  const primaryDescription = `${primary.label} · ${primary.number}`;
+  const primaryDescription = describeContact(primary);
   return (
     <>
       <Touchable
@@ -42,13 +48,13 @@ export function CallButtons({
       {instruction !== null && (
         <Banner tone="info" icon="chatbubble-ellipses-outline" title={instruction} />
       )}
-      {alternatives.map(({ label, number }) => (
+      {alternatives.map((contact) => (
         <Button
-          key={number}
-          label={`${label} · ${number}`}
+          key={contact.number}
+          label={describeContact(contact)}
           icon="call-outline"
           variant="secondary"
-          onPress={() => onCall(number)}
+          onPress={() => onCall(contact.number)}
         />
       ))}
     </>

@@ -19,7 +19,7 @@ const EXPLANATIONS = {
   },
   denied: {
     title: 'Your position is unknown',
-    message: 'Gustline may not use your location. You can call without it.',
+    message: 'Location is not allowed for Gustline. You can call without it.',
   },
   servicesOff: {
     title: 'Location is switched off',

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -16,6 +16,11 @@ import { Card } from '../common/Card';
 
 const MAX_CURRENT_FIX_AGE_S = 60;
 
+/** Binds each hemisphere to its own number, which the wide prime glyph would otherwise obscure. */
+function separateAxes(degreeMinuteText: string): string {
+  return degreeMinuteText.replaceAll('′ ', '′\u00A0').replace(' ', '    ');
+}
+
 export function PositionCard({ position }: { position: RescuePosition }) {
   const units = useUnitPreferences();
   const ageS = (useCurrentTime() - position.timestampMs) / 1000;
@@ -25,18 +30,24 @@ export function PositionCard({ position }: { position: RescuePosition }) {
 
   return (
     <Card accessible style={styles.card}>
-      <AppText variant="captionStrong" color={position.riderName ? 'accent' : 'secondaryText'}>
-        {owner} {isOld ? 'last known position' : 'position'}
-        <AppText variant="captionStrong" color={isOld ? 'warning' : 'secondaryText'}>
-          {` · ${formatAge(ageS)} ago`}
+      <View style={styles.header}>
+        <AppText
+          variant="captionStrong"
+          color={position.riderName ? 'accent' : 'secondaryText'}
+          style={styles.owner}
+        >
+          {owner} {isOld ? 'last known position' : 'position'}
         </AppText>
-      </AppText>
+        <AppText variant="captionStrong" color={isOld ? 'warning' : 'secondaryText'}>
+          {formatAge(ageS)} ago
+        </AppText>
+      </View>
       {/* Coordinates wrap and are never shortened: every digit is read out to the operator. */}
       <AppText variant="numeralMedium" selectable>
         {formatDecimalCoordinate(position)}
       </AppText>
       <AppText variant="numeralSmall" color="secondaryText" selectable>
-        {formatDegreeMinuteCoordinate(position)}
+        {separateAxes(formatDegreeMinuteCoordinate(position))}
       </AppText>
       <AppText variant="caption" color="secondaryText">
         {details.filter(Boolean).join(' · ')}
@@ -45,4 +56,13 @@ export function PositionCard({ position }: { position: RescuePosition }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 2, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingVertical: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  owner: { flexShrink: 1 },
+});
