@@ -13,5 +13,5 @@ test('a guest with no network reads their position and opens the dialler', async
 
   await page.getByRole('button', { name: 'Call rescue' }).click();
 
-  expect(await app.getEvents()).toMatchObject([{ kind: 'dialler', detail: '112' }]);
+  expect(await app.getEvents()).toMatchObject([{ kind: 'dialler', text: '112' }]);
 });

@@ -15,6 +15,7 @@ jest.mock('@notifee/react-native', () => ({ AndroidImportance: {}, onBackgroundE
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-media-library', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 
