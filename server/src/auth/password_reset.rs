@@ -16,6 +16,7 @@ use crate::{
     mail::Mailer,
     rate_limit::AuthRateLimit,
     state::AppState,
+    users::begin_with_user_locks,
     validation::{normalize_email, validate_password},
 };
 
@@ -133,7 +134,8 @@ async fn confirm_password_reset(
         .hash_password(request.new_password)
         .await?;
 
-    let mut transaction = state.pool.begin().await?;
+    // Locks the user first, as account deletion does, to rule out a deadlock between the two.
+    let mut transaction = begin_with_user_locks(&state.pool, &[reset.user_id]).await?;
     // Of several concurrent requests with the right code, only one deletes the row.
     sqlx::query!(
         "DELETE FROM password_resets WHERE user_id = $1 AND code_hash = $2 RETURNING user_id",
