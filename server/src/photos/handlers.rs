@@ -1,6 +1,5 @@
 use axum::{
     Json,
-    body::Body,
     extract::State,
     http::{StatusCode, header},
     response::IntoResponse,
@@ -147,7 +146,7 @@ pub async fn get_photo(
     .await?
     .flatten()
     .ok_or_else(|| ApiError::not_found("photo"))?;
-    let object = match state.photo_store.get_object(object_id).await {
+    let (byte_count, body) = match state.photo_store.get_object(object_id).await {
         Err(object_store::Error::NotFound { .. }) => return Err(ApiError::not_found("photo")),
         result => result?,
     };
@@ -156,8 +155,8 @@ pub async fn get_photo(
             (header::CONTENT_TYPE, "image/jpeg"),
             (header::X_CONTENT_TYPE_OPTIONS, "nosniff"),
         ],
-        [(header::CONTENT_LENGTH, object.meta.size)],
-        Body::from_stream(object.into_stream()),
+        [(header::CONTENT_LENGTH, byte_count)],
+        body,
     ))
 }
 

@@ -3,12 +3,14 @@
 use std::time::Duration;
 
 use anyhow::{Context, anyhow};
+use axum::body::Body;
 use futures_util::{StreamExt, TryStreamExt, stream};
 use object_store::{
-    GetResult, ObjectStore, ObjectStoreExt, PutPayload, RetryConfig, aws::AmazonS3Builder,
+    GetResultPayload, ObjectStore, ObjectStoreExt, PutPayload, RetryConfig, aws::AmazonS3Builder,
     local::LocalFileSystem, path::Path, prefix::PrefixStore,
 };
 use tokio::sync::Semaphore;
+use tokio_util::io::ReaderStream;
 use url::Url;
 use uuid::Uuid;
 
@@ -17,6 +19,8 @@ use crate::error::{ApiError, ErrorCode};
 const MAX_CONCURRENT_ASSEMBLY_COUNT: usize = 4;
 /// The app retries too, so a request need not wait for the default of 3 minutes.
 const RETRY_TIMEOUT: Duration = Duration::from_secs(10);
+/// `object_store` would read a file in pieces of 8 KiB, each on a blocking thread.
+const FILE_BUFFER_BYTE_COUNT: usize = 256 * 1024;
 
 pub struct PhotoStore {
     objects: Box<dyn ObjectStore>,
@@ -41,8 +45,17 @@ impl PhotoStore {
         Ok(())
     }
 
-    pub async fn get_object(&self, object_id: Uuid) -> object_store::Result<GetResult> {
-        self.objects.get(&build_path(object_id)).await
+    /// Returns the object's size in bytes and a stream of its content.
+    pub async fn get_object(&self, object_id: Uuid) -> object_store::Result<(u64, Body)> {
+        let object = self.objects.get(&build_path(object_id)).await?;
+        let body = match object.payload {
+            GetResultPayload::File(file, _) => {
+                let file = tokio::fs::File::from_std(file);
+                Body::from_stream(ReaderStream::with_capacity(file, FILE_BUFFER_BYTE_COUNT))
+            }
+            GetResultPayload::Stream(stream) => Body::from_stream(stream),
+        };
+        Ok((object.meta.size, body))
     }
 
     /// A missing object counts as deleted.

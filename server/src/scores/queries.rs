@@ -20,18 +20,8 @@ pub async fn replace_session_scores(
     )
     .execute(&mut *connection)
     .await?;
-    // `least` keeps a session dated in the future from staying in the period filters.
     sqlx::query!(
-        "INSERT INTO scores (user_id, session_id, sport, achieved_at, discipline, value)
-         SELECT user_id, id, sport, least(started_at, uploaded_at), discipline, value
-         FROM sessions, LATERAL (VALUES
-             ('max_speed'::discipline, max_speed_ms),
-             ('max_altitude', max_alt_m),
-             ('max_climb', max_climb_ms),
-             ('distance', distance_m),
-             ('ascent', ascent_m)
-         ) AS results (discipline, value)
-         WHERE user_id = $1 AND id = $2 AND is_ranked AND value IS NOT NULL",
+        "INSERT INTO scores SELECT * FROM derived_scores WHERE user_id = $1 AND session_id = $2",
         user_id,
         session_id,
     )

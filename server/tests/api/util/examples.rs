@@ -1,10 +1,13 @@
 use serde_json::{Value, json};
+use tokio::sync::OnceCell;
 use uuid::Uuid;
 
 use super::{
     LiveSession, PASSWORD, PhotoUpload, SessionBuilder, TestApp, TestUser, build_photo_body,
     build_position_body,
 };
+
+const RESET_CODE: &str = "12345678";
 
 /// A new user who has a live position, a session and photos, with a valid input for each route.
 pub struct Examples {
@@ -22,6 +25,8 @@ impl Examples {
         let photo = PhotoUpload::open_in_session(&user, session, 10).await;
         photo.resume().await;
         let upload = PhotoUpload::open_in_session(&user, session, 1000).await;
+
+        insert_reset_code(app, &user).await;
 
         let email = &user.email;
         let other_user_input = json!({ "path": { "userId": other_user.id } });
@@ -54,7 +59,7 @@ impl Examples {
             (
                 "confirmPasswordReset",
                 with_body(json!({
-                    "email": email, "code": "12345678", "newPassword": PASSWORD,
+                    "email": email, "code": RESET_CODE, "newPassword": PASSWORD,
                 })),
             ),
             (
@@ -153,4 +158,19 @@ impl Examples {
     pub fn get_input(&self, operation_id: &str) -> &Value {
         &self.inputs[operation_id]
     }
+}
+
+async fn insert_reset_code(app: &TestApp, user: &TestUser) {
+    static CODE_HASH: OnceCell<String> = OnceCell::const_new();
+    let hash_code = || {
+        app.state
+            .password_hasher
+            .hash_password(RESET_CODE.to_owned())
+    };
+    sqlx::query("INSERT INTO password_resets (user_id, code_hash) VALUES ($1, $2)")
+        .bind(user.id)
+        .bind(CODE_HASH.get_or_try_init(hash_code).await.unwrap())
+        .execute(&app.state.pool)
+        .await
+        .unwrap();
 }
