@@ -6,6 +6,7 @@ export function enlargeText() {
   function findScale(element: HTMLElement): number {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
     for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
       const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
       if (maxScale) return Math.min(FONT_SCALE, maxScale);
     }

@@ -35,7 +35,7 @@ export function BestAverages({ averages, selectedId, onSelect }: BestAveragesPro
         <AppText variant="label" color="secondaryText">
           Best average speed
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {unit}
         </AppText>
       </View>

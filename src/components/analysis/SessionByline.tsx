@@ -24,7 +24,12 @@ export function SessionByline({ session }: { session: LocalSession }) {
     <View style={styles.row}>
       <View accessible aria-label={`${SPORTS[session.sport].label}, ${times}`} style={styles.times}>
         <SportIcon sport={session.sport} size={18} color="secondaryText" />
-        <AppText variant="caption" color="secondaryText" style={styles.text}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={1.4}
+          style={styles.text}
+        >
           {times}
         </AppText>
       </View>

@@ -26,6 +26,8 @@ interface SessionChartProps {
 
 /** A screen reader crosses the chart in this many steps. */
 const STEP_COUNT = 30;
+/** The readout stays on one line, or the chart would move under the dragging finger. */
+const MAX_READOUT_FONT_SCALE = 1.3;
 const DOT_SIZE_PT = 12;
 const MIN_HIGHLIGHT_WIDTH_PT = 4;
 
@@ -71,9 +73,17 @@ export function SessionChart({ series, cursor, highlight, onCursorChange }: Sess
         <AppText variant="label" color="secondaryText">
           {label}
         </AppText>
-        <AppText variant="caption" color="secondaryText" style={styles.readout}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+          style={styles.readout}
+        >
           {!cursor && 'Max '}
-          <AppText variant="captionStrong">{valueText}</AppText>
+          <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}>
+            {valueText}
+          </AppText>
           {timeText}
         </AppText>
       </View>

@@ -1,11 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
 import type { Sport } from '@/api/generated';
+import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import {
+  formatSessionMetric,
   listHeadlineMetrics,
   SESSION_METRICS,
   type SessionValues,
 } from '@/lib/analysis/sessionMetrics';
+import type { Measurement } from '@/utils/units';
 
 import { Card } from '../common/Card';
 import { MetricGrid } from '../common/MetricGrid';
@@ -16,19 +19,32 @@ interface SessionMetricsProps {
   values: SessionValues;
 }
 
-/** Below this width, three large numerals with their units do not fit side by side. */
-const MIN_WIDTH_FOR_LARGE_NUMERALS_PT = 380;
+/** Three large numerals fit side by side from this width, with up to this many digits each. */
+const LARGE_NUMERAL_LIMITS = { minWidthPt: 380, maxDigitCount: 5 };
+
+/** A unit's letter is about a third as wide as a digit. */
+function measureInDigits({ value, unit }: Measurement): number {
+  return value.replace(/\D/g, '').length + unit.length / 3;
+}
 
 export function HeadlineMetrics({ sport, values }: SessionMetricsProps) {
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_NUMERALS_PT;
+  const { width, fontScale } = useWindowDimensions();
+  const preferences = useUnitPreferences();
+  const metrics = listHeadlineMetrics(sport, values);
+  const digitCounts = metrics.map((metric) =>
+    measureInDigits(formatSessionMetric(metric, values, preferences)),
+  );
+  const canBeLarge =
+    width / fontScale >= LARGE_NUMERAL_LIMITS.minWidthPt &&
+    Math.max(...digitCounts) <= LARGE_NUMERAL_LIMITS.maxDigitCount;
   return (
     <MetricGrid>
-      {listHeadlineMetrics(sport, values).map((metric) => (
+      {metrics.map((metric) => (
         <MetricTile
           key={metric}
           metric={metric}
           value={values[metric]}
-          variant={isWide ? 'numeralLarge' : 'numeralMedium'}
+          variant={canBeLarge ? 'numeralLarge' : 'numeralMedium'}
         />
       ))}
     </MetricGrid>

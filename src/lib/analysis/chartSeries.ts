@@ -56,7 +56,7 @@ function splitSamples(
 }
 
 /** Keeps both ends, and the lowest and highest sample of every `bucketDurationMs`. */
-export function downsampleKeepingPeaks(
+function downsampleKeepingPeaks(
   samples: readonly ChartSample[],
   bucketDurationMs: number,
 ): ChartSample[] {

@@ -22,7 +22,7 @@ export const DEFAULT_MAX_LINE_COUNT = 400;
 const SIMPLIFY_TOLERANCE_M = 2;
 const BLOCK_GROWTH_FACTOR = 1.5;
 
-export function simplifyPath(path: readonly Coordinate[], toleranceM: number): Coordinate[] {
+function simplifyPath(path: readonly Coordinate[], toleranceM: number): Coordinate[] {
   const [origin] = path;
   if (!origin) return [];
   const projected = path.map((coordinate) => {
