@@ -103,6 +103,8 @@ defineScene('track-flight-locked', async ({ launchApp, captureState }) => {
   await startRecording(app.page);
   await app.advanceTime(75 * 60);
   await captureState(app.page, 'track-flight');
+  await app.page.evaluate(() => window.preview.services.settings.update({ units: 'imperial' }));
+  await captureState(app.page, 'track-flight-imperial');
   await pressButton(app.page, 'Lock');
   return app.page;
 });

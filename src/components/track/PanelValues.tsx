@@ -35,6 +35,11 @@ export function AllValues({ onLock }: { onLock?(): void }) {
   const values = useRecordingValues();
   const variants = NUMERAL_VARIANTS[useWindowSize()];
   const { primary, remaining } = getMetricLayout(sport);
+  // Two large values need the whole row, so the button moves to the grid's free corner.
+  const isPaired = primary.length > 1;
+  const lockButton = onLock && (
+    <IconButton icon="lock-closed-outline" label="Lock" hasCaption={!isPaired} onPress={onLock} />
+  );
   return (
     <View style={styles.values}>
       <View style={styles.primaryRow}>
@@ -43,19 +48,18 @@ export function AllValues({ onLock }: { onLock?(): void }) {
             key={metric}
             metric={metric}
             values={values}
-            variant={primary.length === 1 ? variants.single : variants.paired}
+            variant={isPaired ? variants.paired : variants.single}
             style={styles.primaryTile}
           />
         ))}
-        {onLock && (
-          <IconButton icon="lock-closed-outline" label="Lock" hasCaption onPress={onLock} />
-        )}
+        {!isPaired && lockButton}
       </View>
       <MetricGrid>
         {remaining.map((metric) => (
           <TrackMetricTile key={metric} metric={metric} values={values} variant={variants.grid} />
         ))}
       </MetricGrid>
+      {isPaired && <View style={styles.corner}>{lockButton}</View>}
     </View>
   );
 }
@@ -64,4 +68,5 @@ const styles = StyleSheet.create({
   values: { gap: spacing.md },
   primaryRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   primaryTile: { flex: 1 },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
 });

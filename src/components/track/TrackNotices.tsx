@@ -60,7 +60,7 @@ export function TrackNotices({ openDialog }: { openDialog?(dialog: TrackDialog):
         <Banner
           icon="phone-portrait-outline"
           title="Live moved to your other phone"
-          message="still recording here"
+          message="still recording"
         />
       )}
       {isRunning && !problem && access?.permission === 'foreground' && (

@@ -20,8 +20,9 @@ import { TrackNotices } from './TrackNotices';
 import { useTrackActions } from './useTrackActions';
 import { useWindowSize } from './useWindowSize';
 
-/** Clears both rows of controls over the map; a short window has room to clear only one. */
-const MAP_TOP_PADDING_PT = { regular: 108, short: 56 };
+// The rows of controls over the map, which the track stays clear of.
+const ONE_ROW_HEIGHT_PT = 56;
+const TWO_ROW_HEIGHT_PT = 108;
 
 /** Keeps the screen on while it shows a recording, if the user has chosen that. */
 function useKeepScreenOn(isRecording: boolean): void {
@@ -46,11 +47,13 @@ export function TrackScreen() {
   const actions = useTrackActions();
   const sessionId = useAppSelector((state) => state.services.recording?.session.id ?? null);
   const isRecording = sessionId !== null;
-  const [isPanelOpen, setIsPanelOpen] = useSessionState(sessionId, isRecording);
+  // On a short window the open panel leaves too little map to open by itself.
+  const isShortWindow = useWindowSize() === 'short';
+  const [isPanelOpen, setIsPanelOpen] = useSessionState(sessionId, isRecording && !isShortWindow);
   const [isLocked, setIsLocked] = useSessionState(sessionId, false);
   const [frozenRegion, setFrozenRegion] = useSessionState<MapRegion | null>(sessionId, null);
   const [panelHeightPt, setPanelHeightPt] = useState(0);
-  const mapTopPaddingPt = MAP_TOP_PADDING_PT[useWindowSize()];
+  const mapTopPaddingPt = isShortWindow && isPanelOpen ? ONE_ROW_HEIGHT_PT : TWO_ROW_HEIGHT_PT;
   useKeepScreenOn(isRecording);
 
   if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;

@@ -117,7 +117,7 @@ export function NotificationsStep({ onClose }: StepProps) {
     <>
       <AppText color="secondaryText">
         You are recording. With notifications, Gustline can warn you about a low battery or full
-        storage while the phone is locked. It sends nothing else.
+        storage while the phone is locked.
       </AppText>
       <Button
         label="Continue"
