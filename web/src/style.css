@@ -2,7 +2,21 @@
 
 @font-face {
   font-family: Numerals;
-  src: url('@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf');
+  src: url('@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf.woff2');
+  font-weight: 600;
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Barlow;
+  src: url('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf.woff2');
+  font-weight: 500;
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Barlow;
+  src: url('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf.woff2');
   font-weight: 600;
   font-display: swap;
 }
@@ -23,7 +37,8 @@ body {
   background: var(--canvas);
   color: var(--text);
   font:
-    0.9375rem/1.4 system-ui,
+    1rem/1.4 Barlow,
+    system-ui,
     sans-serif;
 }
 
@@ -252,7 +267,8 @@ body,
 
 small {
   font:
-    0.8125rem system-ui,
+    0.8125rem Barlow,
+    system-ui,
     sans-serif;
 }
 
