@@ -68,6 +68,13 @@ describeContract(({ signUp }) => {
       expectRefusal(await user.post('/sessions', body), 410, 'session_deleted');
     });
 
+    test('reading tells a deleted session from an unknown one', async () => {
+      const [user, { id }] = [await signUp(), createBody()];
+      expectRefusal(await user.get(`/sessions/${id}`), 404, 'not_found');
+      await user.delete(`/sessions/${id}`);
+      expectRefusal(await user.get(`/sessions/${id}`), 410, 'session_deleted');
+    });
+
     test('the list is paged, newest first', async () => {
       const user = await signUp();
       const older = await uploadSession(user, { startedAtMs: Date.now() - DAY_MS });

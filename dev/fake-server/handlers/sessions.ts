@@ -122,6 +122,9 @@ export const sessionHandlers = {
   },
 
   getSession(request: OperationRequest): Reply<SessionDetail> {
+    if (request.tables.deletedSessions.has(request.userId, request.parameters.id ?? '')) {
+      throw new Refusal(410, 'session_deleted');
+    }
     const row = requireRow(findSessionRow(request, request.parameters.id));
     return {
       body: {

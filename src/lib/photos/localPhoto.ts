@@ -19,17 +19,17 @@ export interface LocalPhoto {
   uploadErrorCode: UploadErrorCode | null;
 }
 
+export const INITIAL_UPLOAD_FIELDS = {
+  uploadState: 'queued',
+  uploadId: null,
+  bytesSent: 0,
+  uploadErrorCode: null,
+} satisfies Partial<LocalPhoto>;
+
 export function createLocalPhoto(
   fields: Pick<LocalPhoto, 'id' | 'sessionId' | 'lat' | 'lon' | 'takenAtMs' | 'byteCount'>,
 ): LocalPhoto {
-  return {
-    ...fields,
-    hasFile: true,
-    uploadState: 'queued',
-    uploadId: null,
-    bytesSent: 0,
-    uploadErrorCode: null,
-  };
+  return { ...fields, hasFile: true, ...INITIAL_UPLOAD_FIELDS };
 }
 
 export function getPhotoFileName(photoId: string): string {

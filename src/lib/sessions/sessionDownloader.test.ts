@@ -144,6 +144,24 @@ test('a deletion made offline removes the session and its files from the other p
   expect(firstPhone.device.files.contents.size).toBe(0);
 });
 
+test('a session that the server has lost can be uploaded again with its photo', async () => {
+  Object.assign(server.tables, { sessions: [], photos: [] });
+
+  await refreshSessions(firstPhone);
+  await uploadSession(firstPhone, sessionId);
+
+  expect(server.tables.sessions[0].points).toHaveLength(createSteadyTrack().length);
+  expect(server.tables.photos[0].bytes).toEqual(photoBytes);
+});
+
+test('a lost session leaves the list of a phone that never held its track', async () => {
+  Object.assign(server.tables, { sessions: [], photos: [] });
+
+  await refreshSessions(secondPhone);
+
+  expect(await readSession(secondPhone, sessionId)).toBeNull();
+});
+
 test('a failed refresh deletes nothing', async () => {
   server.faults.addFault('serverError');
 

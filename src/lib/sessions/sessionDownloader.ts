@@ -1,13 +1,16 @@
 import { Mutex } from 'async-mutex';
 
+import { ApiError } from '@/api/apiError';
 import type { Session, SessionDetail, SessionList } from '@/api/generated';
 
+import { INITIAL_UPLOAD_FIELDS } from '../photos/localPhoto';
 import {
   countUploadedPhotos,
   deletePhoto,
   getPhoto,
   insertPhoto,
   listPhotos,
+  updatePhoto,
 } from '../photos/photoRepository';
 import type { SqlExecutor } from '../storage/database';
 import type { LocalSession } from './localSession';
@@ -22,7 +25,7 @@ import {
   updateSession,
 } from './sessionRepository';
 import { listTombstones } from './tombstoneRepository';
-import { insertTrackPoints } from './trackPointRepository';
+import { insertTrackPoints, listTrackPoints } from './trackPointRepository';
 
 /** The list is fetched whole, so unprompted refreshes are spaced out to save mobile data. */
 const DEFAULT_MAX_AGE_MS = 15 * 60_000;
@@ -115,11 +118,25 @@ export class SessionDownloader {
       cursor = page.nextCursor ?? undefined;
     } while (cursor);
 
-    const deletedIds = [...snapshot.keys()].filter((id) => !remoteIds.has(id));
-    if (deletedIds.length === 0) return;
-    for (const id of deletedIds) await deleteSession(database, id);
-    this.library.notifyChanged();
-    await this.library.deleteOrphanedPhotoFiles();
+    for (const id of snapshot.keys()) {
+      if (!remoteIds.has(id)) await this.reconcileUnlistedSession(id, ownerId);
+    }
+  }
+
+  /** Only the user's deletion removes a track. A server restored from a backup has merely lost it. */
+  private async reconcileUnlistedSession(id: string, ownerId: string): Promise<void> {
+    const { account, database } = this.context;
+    try {
+      await account.sendRequest(ownerId, { url: `/sessions/${id}`, timeout: DETAIL_TIMEOUT_MS });
+    } catch (error) {
+      const code = error instanceof ApiError && error.code;
+      if (code === 'session_deleted') await deleteSession(database, id);
+      else if (code === 'not_found')
+        await database.runTransaction((executor) => revertUpload(executor, id));
+      else throw error;
+      this.library.notifyChanged();
+      await this.library.deleteOrphanedPhotoFiles();
+    }
   }
 
   /** Only sessions that the server has acknowledged, with no change still on its way there. */
@@ -136,6 +153,16 @@ export class SessionDownloader {
           .map((session) => [session.id, session]),
       );
     });
+  }
+}
+
+/** Makes whatever this phone holds of the session ready for another Upload. */
+async function revertUpload(executor: SqlExecutor, id: string): Promise<void> {
+  if ((await listTrackPoints(executor, id)).length === 0) return deleteSession(executor, id);
+  await updateSession(executor, id, { status: 'saved', isOnServer: false, needsDownload: false });
+  for (const photo of await listPhotos(executor, id)) {
+    if (photo.hasFile) await updatePhoto(executor, photo.id, INITIAL_UPLOAD_FIELDS);
+    else await deletePhoto(executor, photo.id);
   }
 }
 
