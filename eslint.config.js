@@ -38,7 +38,12 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommended],
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }] },
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
   },
   {
     files: ['index.ts', '{app,src,web}/**/*.{ts,tsx}'],

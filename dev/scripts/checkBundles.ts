@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { fontFamilies } from '@/constants/theme';
 
+import easConfig from '../../eas.json';
 import { EXPO_ENV } from './builds';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
@@ -45,7 +46,7 @@ function exportBundles(): void {
     {
       cwd: ROOT_DIRECTORY,
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, ...EXPO_ENV },
+      env: { ...process.env, ...EXPO_ENV, ...easConfig.build.base.env },
     },
   );
 }
