@@ -30,6 +30,8 @@ export function enlargeText() {
   for (const { element, fontSize, lineHeight } of texts) {
     const scale = findScale(element);
     element.dataset.isEnlarged = 'true';
+    const { maxHeight } = element.style;
+    if (maxHeight) element.style.maxHeight = `calc(${maxHeight} * ${scale})`;
     element.style.fontSize = `calc(${fontSize} * ${scale})`;
     if (lineHeight !== 'normal') element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
   }
