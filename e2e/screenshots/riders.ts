@@ -81,7 +81,7 @@ defineScene('live-list-offline', async (fixtures) => {
   const { viewer, silentFriend } = await createSpot(fixtures);
   const app = await launchApp({ account: viewer, path: '/live-list' });
   const { page } = app;
-  await waitForText(page, /riders live/);
+  await waitForText(page, /\d live/);
   await captureState(page, 'live-list-full');
 
   await pressButton(page, 'Sort: Speed');

@@ -32,7 +32,7 @@ export function AssistanceBanner({ rider, detail, onPress }: AssistanceBannerPro
   const title = `${rider.displayName} ${ASSISTANCE_LABELS[status].toLowerCase()}`;
   const banner = (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <Icon name={icon} size={24} color={onFill} />
+      <Icon name={icon} size={22} color={onFill} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={onFill} maxFontSizeMultiplier={1.4}>
           {title}
@@ -43,7 +43,7 @@ export function AssistanceBanner({ rider, detail, onPress }: AssistanceBannerPro
           </AppText>
         )}
       </View>
-      {onPress && <Icon name="chevron-forward" size={20} color={onFill} />}
+      {onPress && <Icon name="chevron-forward" size={16} color={onFill} />}
     </View>
   );
   if (!onPress) return banner;
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     minHeight: touchTargets.regular,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.sm,

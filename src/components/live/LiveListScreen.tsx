@@ -25,7 +25,6 @@ import { useRiderList } from '@/hooks/useRiderList';
 import { formatOrigin } from '@/lib/riders/liveQuery';
 import { isSilent } from '@/lib/riders/rider';
 import { LIVE_SORTS, orderRiders } from '@/lib/riders/riderOrder';
-import { joinDetails } from '@/lib/riders/riderText';
 import type { RiderList } from '@/store/ridersApi';
 import { formatCount } from '@/utils/text';
 import { formatNumber } from '@/utils/units';
@@ -58,10 +57,10 @@ function describeCount({ riders, totalCount }: RiderList, nowMs: number): string
     return `Top ${riders.length} of ${formatNumber(totalCount)} riders`;
   }
   const silentCount = riders.filter((rider) => isSilent(rider, nowMs)).length;
-  return joinDetails([
-    `${formatCount(riders.length - silentCount, 'rider')} live`,
-    silentCount > 0 && `${silentCount} offline`,
-  ]);
+  const liveCount = riders.length - silentCount;
+  return silentCount > 0
+    ? `${liveCount} live · ${silentCount} offline`
+    : `${formatCount(liveCount, 'rider')} live`;
 }
 
 function LiveList() {

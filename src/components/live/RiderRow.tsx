@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LiveSort } from '@/api/generated';
 import { AppText } from '@/components/common/AppText';
@@ -25,6 +25,9 @@ import { formatMeasurement, joinMeasurement, type UnitPreferences } from '@/util
 
 import { ASSISTANCE_STYLES } from './AssistanceBanner';
 import { BatteryLevel } from './BatteryLevel';
+
+// On a narrower screen, or with larger text, the name and details need the avatar's room.
+const MIN_WIDTH_FOR_AVATAR_PT = 350;
 
 interface RiderRowProps {
   rider: Rider;
@@ -62,6 +65,7 @@ function describeActivity(rider: Rider, sort: LiveSort, preferences: UnitPrefere
 export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowProps) {
   const styles = useStyles();
   const preferences = useUnitPreferences();
+  const { width, fontScale } = useWindowDimensions();
   const isOwn = useUserId() === rider.userId;
   const hasNoSignal = isSilent(rider, nowMs);
   const status = getAssistanceStatus(rider);
@@ -92,7 +96,7 @@ export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowP
       onPress={() => onPress(rider)}
       style={styles.row}
     >
-      <Avatar name={rider.displayName} />
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR_PT && <Avatar name={rider.displayName} />}
       <View style={styles.text}>
         <View style={styles.line}>
           <AppText variant="bodyStrong" color={color} numberOfLines={1} style={styles.shrinking}>
@@ -114,12 +118,7 @@ export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowP
         )}
         <View style={styles.line}>
           <SportIcon sport={rider.sport} size={15} color="secondaryText" />
-          <AppText
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            style={styles.shrinking}
-          >
+          <AppText variant="caption" color="secondaryText" style={styles.shrinking}>
             {joinDetails(details)}
           </AppText>
         </View>

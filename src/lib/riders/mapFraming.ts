@@ -10,7 +10,7 @@ const NEARBY_RADIUS_M = 5000;
 const NEIGHBOURHOOD_SPAN_M = 2000;
 const MIN_ZOOM_FACTOR = 1.5;
 // A marker extends sideways from its position, so a fitted region needs room for it.
-const MARKER_MARGIN_FACTOR = 1.4;
+const MARKER_MARGIN_FACTOR = 1.7;
 
 export function frameRiders(riders: readonly Coordinate[]): MapRegion {
   const region = fitRegion(riders);
