@@ -149,9 +149,10 @@ function LiveList() {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
 });

@@ -149,8 +149,9 @@ const styles = StyleSheet.create({
   top: { position: 'absolute', top: spacing.xs, left: 0, right: 0, pointerEvents: 'box-none' },
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },

@@ -25,7 +25,7 @@ import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { compareRiders } from '@/lib/riders/riderMetrics';
 import { selectRecording } from '@/store/trackingSelectors';
 
-import { ComparisonTable, SIDE_COLORS } from './ComparisonTable';
+import { ComparisonTable, TRACK_COLORS } from './ComparisonTable';
 import { FittedMap } from './FittedMap';
 import { MissingRiderView } from './MissingRiderView';
 import { createRescueParameters } from './rescueParameters';
@@ -107,8 +107,6 @@ function BothTracksMap({
   track,
 }: SessionPair & { track: LiveTrack | undefined }) {
   const theme = useTheme();
-  const ownColor = theme.colors[SIDE_COLORS.own];
-  const otherColor = theme.colors[SIDE_COLORS.other];
   const { earlierPoints, recentPoints } = recording.track;
   const ownPoints = useMemo(
     () => [...earlierPoints, ...recentPoints],
@@ -119,12 +117,13 @@ function BothTracksMap({
 
   const otherPolylines = useLiveTrackPolylines(otherPoints, rider.sport, rider, {
     idPrefix: 'other',
-    color: otherColor,
+    color: TRACK_COLORS.other,
   });
   const ownSport = recording.session.sport;
   const ownPolylines = useMemo(
-    () => buildTrackPolylines(ownPoints, ownSport, theme, { idPrefix: 'own', color: ownColor }),
-    [ownPoints, ownSport, theme, ownColor],
+    () =>
+      buildTrackPolylines(ownPoints, ownSport, theme, { idPrefix: 'own', color: TRACK_COLORS.own }),
+    [ownPoints, ownSport, theme],
   );
   const coordinates = useMemo(
     () => [{ lat, lon }, ...otherPoints, ...ownPoints],
@@ -134,11 +133,11 @@ function BothTracksMap({
   const markers = [
     createPositionMarker({ lat, lon }, theme, {
       id: 'rider-position',
-      color: otherColor,
+      color: TRACK_COLORS.other,
       accessibilityLabel: `Position of ${rider.displayName}`,
     }),
     ...(recording.lastPoint
-      ? [createPositionMarker(recording.lastPoint, theme, { color: ownColor })]
+      ? [createPositionMarker(recording.lastPoint, theme, { color: TRACK_COLORS.own })]
       : []),
   ];
   return (

@@ -5,8 +5,8 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { MeasurementText } from '@/components/common/MeasurementText';
 import { METRICS } from '@/constants/metrics';
-import { type ColorRole, radii, spacing } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { type ColorRole, radii, spacing, themes } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { ComparisonRow } from '@/lib/riders/riderMetrics';
 import { joinDetails } from '@/lib/riders/riderText';
@@ -14,8 +14,13 @@ import { formatMeasurement, joinMeasurement } from '@/utils/units';
 
 type Side = 'own' | 'other';
 
-/** Also the colours of the two tracks. */
-export const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
+const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
+
+/** Bright in both themes: on the daylight map a track has a dark outline. */
+export const TRACK_COLORS = {
+  own: themes.dark.colors[SIDE_COLORS.own],
+  other: themes.dark.colors[SIDE_COLORS.other],
+};
 
 interface ComparisonTableProps {
   rows: readonly ComparisonRow[];
@@ -46,10 +51,9 @@ export function ComparisonTable({ rows, otherName }: ComparisonTableProps) {
 
 function SideName({ side, name }: { side: Side; name: string }) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
     <View style={[styles.side, side === 'other' && styles.reversed]}>
-      <View style={[styles.swatch, { backgroundColor: colors[SIDE_COLORS[side]] }]} />
+      <View style={[styles.swatch, { backgroundColor: TRACK_COLORS[side] }]} />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
         {name}
       </AppText>
@@ -106,6 +110,12 @@ const useStyles = createThemedStyles((colors) => ({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },
   shrinking: { flexShrink: 1 },
-  swatch: { width: 14, height: 4, borderRadius: radii.full },
+  swatch: {
+    width: 16,
+    height: 6,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.trackOutline,
+  },
   label: { maxWidth: '30%', textAlign: 'center' },
 }));

@@ -95,7 +95,7 @@ function Target({ rider, hasLeft }: { rider: Rider; hasLeft: boolean }) {
       {ownFix && <OwnFixWarning fix={ownFix} nowMs={nowMs} />}
       <View style={styles.target}>
         <View>
-          <AppText role="heading" variant="title" style={styles.text}>
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.text}>
             {rider.displayName}
           </AppText>
           <AppText variant="caption" color="secondaryText" style={styles.text}>
