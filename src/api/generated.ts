@@ -1,15 +1,15 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.logInRequest,
       }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: () => ({ url: `/auth/logout`, method: "POST" }),
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
     }),
     requestPasswordReset: build.mutation<
       RequestPasswordResetApiResponse,
@@ -17,7 +17,7 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/auth/password-reset`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.requestPasswordResetRequest,
       }),
     }),
@@ -27,17 +27,17 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/auth/password-reset/confirm`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.confirmPasswordResetRequest,
       }),
     }),
     refreshToken: build.mutation<RefreshTokenApiResponse, RefreshTokenApiArg>({
-      query: () => ({ url: `/auth/refresh`, method: "POST" }),
+      query: () => ({ url: `/auth/refresh`, method: 'POST' }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: (queryArg) => ({
         url: `/auth/signup`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.signUpRequest,
       }),
     }),
@@ -47,22 +47,19 @@ const injectedRtkApi = api.injectEndpoints({
     blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
       query: (queryArg) => ({
         url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "PUT",
+        method: 'PUT',
       }),
     }),
     unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
       query: (queryArg) => ({
         url: `/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
-    removeFollower: build.mutation<
-      RemoveFollowerApiResponse,
-      RemoveFollowerApiArg
-    >({
+    removeFollower: build.mutation<RemoveFollowerApiResponse, RemoveFollowerApiArg>({
       query: (queryArg) => ({
         url: `/followers/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     listFollows: build.query<ListFollowsApiResponse, ListFollowsApiArg>({
@@ -71,22 +68,19 @@ const injectedRtkApi = api.injectEndpoints({
     followUser: build.mutation<FollowUserApiResponse, FollowUserApiArg>({
       query: (queryArg) => ({
         url: `/follows/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "PUT",
+        method: 'PUT',
       }),
     }),
     unfollowUser: build.mutation<UnfollowUserApiResponse, UnfollowUserApiArg>({
       query: (queryArg) => ({
         url: `/follows/${encodeURIComponent(String(queryArg.userId))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
-    listLiveRiders: build.query<
-      ListLiveRidersApiResponse,
-      ListLiveRidersApiArg
-    >({
+    listLiveRiders: build.query<ListLiveRidersApiResponse, ListLiveRidersApiArg>({
       query: (queryArg) => ({
         url: `/live`,
         params: {
@@ -98,36 +92,27 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    publishLivePosition: build.mutation<
-      PublishLivePositionApiResponse,
-      PublishLivePositionApiArg
-    >({
+    publishLivePosition: build.mutation<PublishLivePositionApiResponse, PublishLivePositionApiArg>({
       query: (queryArg) => ({
         url: `/live`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.publishLivePositionRequest,
       }),
     }),
-    endLiveSession: build.mutation<
-      EndLiveSessionApiResponse,
-      EndLiveSessionApiArg
-    >({
+    endLiveSession: build.mutation<EndLiveSessionApiResponse, EndLiveSessionApiArg>({
       query: (queryArg) => ({
         url: `/live`,
-        method: "DELETE",
+        method: 'DELETE',
         params: {
           sessionId: queryArg.sessionId,
           sequenceNumber: queryArg.sequenceNumber,
         },
       }),
     }),
-    setRiderStatus: build.mutation<
-      SetRiderStatusApiResponse,
-      SetRiderStatusApiArg
-    >({
+    setRiderStatus: build.mutation<SetRiderStatusApiResponse, SetRiderStatusApiArg>({
       query: (queryArg) => ({
         url: `/live/rider-status`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.setRiderStatusRequest,
       }),
     }),
@@ -146,34 +131,28 @@ const injectedRtkApi = api.injectEndpoints({
     deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
       query: (queryArg) => ({
         url: `/me`,
-        method: "DELETE",
+        method: 'DELETE',
         body: queryArg.deleteMeRequest,
       }),
     }),
     updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
       query: (queryArg) => ({
         url: `/me`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.updateMeRequest,
       }),
     }),
-    changePassword: build.mutation<
-      ChangePasswordApiResponse,
-      ChangePasswordApiArg
-    >({
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
       query: (queryArg) => ({
         url: `/me/password`,
-        method: "PUT",
+        method: 'PUT',
         body: queryArg.changePasswordRequest,
       }),
     }),
-    createPhotoUpload: build.mutation<
-      CreatePhotoUploadApiResponse,
-      CreatePhotoUploadApiArg
-    >({
+    createPhotoUpload: build.mutation<CreatePhotoUploadApiResponse, CreatePhotoUploadApiArg>({
       query: (queryArg) => ({
         url: `/photos`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.createPhotoUploadRequest,
       }),
     }),
@@ -183,26 +162,20 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
-        method: "HEAD",
+        method: 'HEAD',
       }),
     }),
-    appendPhotoChunk: build.mutation<
-      AppendPhotoChunkApiResponse,
-      AppendPhotoChunkApiArg
-    >({
+    appendPhotoChunk: build.mutation<AppendPhotoChunkApiResponse, AppendPhotoChunkApiArg>({
       query: (queryArg) => ({
         url: `/photos/${encodeURIComponent(String(queryArg.uploadId))}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.binaryData,
         headers: {
-          "Upload-Offset": queryArg["Upload-Offset"],
+          'Upload-Offset': queryArg['Upload-Offset'],
         },
       }),
     }),
-    getPublicLiveRider: build.query<
-      GetPublicLiveRiderApiResponse,
-      GetPublicLiveRiderApiArg
-    >({
+    getPublicLiveRider: build.query<GetPublicLiveRiderApiResponse, GetPublicLiveRiderApiArg>({
       query: (queryArg) => ({
         url: `/public/live/${encodeURIComponent(String(queryArg.userId))}`,
         params: {
@@ -218,7 +191,7 @@ const injectedRtkApi = api.injectEndpoints({
     createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
       query: (queryArg) => ({
         url: `/reports`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.createReportRequest,
       }),
     }),
@@ -242,13 +215,10 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    createSession: build.mutation<
-      CreateSessionApiResponse,
-      CreateSessionApiArg
-    >({
+    createSession: build.mutation<CreateSessionApiResponse, CreateSessionApiArg>({
       query: (queryArg) => ({
         url: `/sessions`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.createSessionRequest,
       }),
     }),
@@ -257,22 +227,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
-    deleteSession: build.mutation<
-      DeleteSessionApiResponse,
-      DeleteSessionApiArg
-    >({
+    deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
       query: (queryArg) => ({
         url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
-    updateSession: build.mutation<
-      UpdateSessionApiResponse,
-      UpdateSessionApiArg
-    >({
+    updateSession: build.mutation<UpdateSessionApiResponse, UpdateSessionApiArg>({
       query: (queryArg) => ({
         url: `/sessions/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PATCH",
+        method: 'PATCH',
         body: queryArg.updateSessionRequest,
       }),
     }),
@@ -284,7 +248,7 @@ const injectedRtkApi = api.injectEndpoints({
     deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
       query: (queryArg) => ({
         url: `/sessions/${encodeURIComponent(String(queryArg.id))}/photos/${encodeURIComponent(String(queryArg.photoId))}`,
-        method: "DELETE",
+        method: 'DELETE',
       }),
     }),
     searchUsers: build.query<SearchUsersApiResponse, SearchUsersApiArg>({
@@ -295,10 +259,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getUserProfile: build.query<
-      GetUserProfileApiResponse,
-      GetUserProfileApiArg
-    >({
+    getUserProfile: build.query<GetUserProfileApiResponse, GetUserProfileApiArg>({
       query: (queryArg) => ({
         url: `/users/${encodeURIComponent(String(queryArg.userId))}`,
       }),
@@ -307,8 +268,7 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export type LogInApiResponse =
-  /** status 200 The account and a new token */ AuthResponse;
+export type LogInApiResponse = /** status 200 The account and a new token */ AuthResponse;
 export type LogInApiArg = {
   logInRequest: LogInRequest;
 };
@@ -326,13 +286,11 @@ export type ConfirmPasswordResetApiArg = {
 export type RefreshTokenApiResponse =
   /** status 200 The account and the renewed token */ AuthResponse;
 export type RefreshTokenApiArg = void;
-export type SignUpApiResponse =
-  /** status 201 The account and its first token */ AuthResponse;
+export type SignUpApiResponse = /** status 201 The account and its first token */ AuthResponse;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
-export type ListBlocksApiResponse =
-  /** status 200 The users, ordered by name */ UserSummary[];
+export type ListBlocksApiResponse = /** status 200 The users, ordered by name */ UserSummary[];
 export type ListBlocksApiArg = void;
 export type BlockUserApiResponse = unknown;
 export type BlockUserApiArg = {
@@ -356,11 +314,9 @@ export type UnfollowUserApiResponse = unknown;
 export type UnfollowUserApiArg = {
   userId: string;
 };
-export type GetHealthApiResponse =
-  /** status 200 The database is reachable */ Health;
+export type GetHealthApiResponse = /** status 200 The database is reachable */ Health;
 export type GetHealthApiArg = void;
-export type ListLiveRidersApiResponse =
-  /** status 200 The matching riders */ LiveRiderList;
+export type ListLiveRidersApiResponse = /** status 200 The matching riders */ LiveRiderList;
 export type ListLiveRidersApiArg = {
   /** `west,south,east,north` in degrees. With `west` above `east` it crosses 180°. */
   bbox?: string;
@@ -387,8 +343,7 @@ export type SetRiderStatusApiResponse = unknown;
 export type SetRiderStatusApiArg = {
   setRiderStatusRequest: SetRiderStatusRequest;
 };
-export type GetLiveRiderApiResponse =
-  /** status 200 The position and the track */ LiveRiderDetail;
+export type GetLiveRiderApiResponse = /** status 200 The position and the track */ LiveRiderDetail;
 export type GetLiveRiderApiArg = {
   userId: string;
   /** The whole track is returned unless this is the rider's current session. */
@@ -410,8 +365,7 @@ export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = {
   changePasswordRequest: ChangePasswordRequest;
 };
-export type CreatePhotoUploadApiResponse =
-  /** status 201 The upload */ PhotoUpload;
+export type CreatePhotoUploadApiResponse = /** status 201 The upload */ PhotoUpload;
 export type CreatePhotoUploadApiArg = {
   createPhotoUploadRequest: CreatePhotoUploadRequest;
 };
@@ -422,11 +376,10 @@ export type GetPhotoUploadOffsetApiArg = {
 export type AppendPhotoChunkApiResponse = unknown;
 export type AppendPhotoChunkApiArg = {
   uploadId: string;
-  "Upload-Offset": number;
+  'Upload-Offset': number;
   binaryData: BinaryData;
 };
-export type GetPublicLiveRiderApiResponse =
-  /** status 200 The rider's state */ PublicLiveRider;
+export type GetPublicLiveRiderApiResponse = /** status 200 The rider's state */ PublicLiveRider;
 export type GetPublicLiveRiderApiArg = {
   userId: string;
   /** The fragment of the follow link. */
@@ -436,8 +389,7 @@ export type GetPublicLiveRiderApiArg = {
   /** Only later track points are returned. */
   afterSequenceNumber?: number;
 };
-export type GetWebConfigApiResponse =
-  /** status 200 The configuration */ WebConfig;
+export type GetWebConfigApiResponse = /** status 200 The configuration */ WebConfig;
 export type GetWebConfigApiArg = void;
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
@@ -453,8 +405,7 @@ export type ListScoresApiArg = {
   /** All users when absent. */
   scope?: ScoreScope;
 };
-export type ListSessionsApiResponse =
-  /** status 200 One page of sessions */ SessionList;
+export type ListSessionsApiResponse = /** status 200 One page of sessions */ SessionList;
 export type ListSessionsApiArg = {
   /** `nextCursor` of the previous page. */
   cursor?: string;
@@ -474,14 +425,12 @@ export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = {
   id: string;
 };
-export type UpdateSessionApiResponse =
-  /** status 200 The updated session */ Session;
+export type UpdateSessionApiResponse = /** status 200 The updated session */ Session;
 export type UpdateSessionApiArg = {
   id: string;
   updateSessionRequest: UpdateSessionRequest;
 };
-export type GetPhotoApiResponse =
-  /** status 200 The file as it was uploaded */ BinaryData;
+export type GetPhotoApiResponse = /** status 200 The file as it was uploaded */ BinaryData;
 export type GetPhotoApiArg = {
   id: string;
   photoId: string;
@@ -491,20 +440,18 @@ export type DeletePhotoApiArg = {
   id: string;
   photoId: string;
 };
-export type SearchUsersApiResponse =
-  /** status 200 The matching users */ UserSummary[];
+export type SearchUsersApiResponse = /** status 200 The matching users */ UserSummary[];
 export type SearchUsersApiArg = {
   /** Any part of a display name. Letter case and accents are ignored. */
   query: string;
 };
-export type GetUserProfileApiResponse =
-  /** status 200 The profile */ UserProfile;
+export type GetUserProfileApiResponse = /** status 200 The profile */ UserProfile;
 export type GetUserProfileApiArg = {
   userId: string;
 };
-export type LiveVisibility = "everyone" | "friends";
-export type Theme = "system" | "dark" | "daylight";
-export type Units = "metric" | "imperial";
+export type LiveVisibility = 'everyone' | 'friends';
+export type Theme = 'system' | 'dark' | 'daylight';
+export type Units = 'metric' | 'imperial';
 export type User = {
   batteryWarnPct: number;
   createdAt: string;
@@ -526,29 +473,29 @@ export type AuthResponse = {
   user: User;
 };
 export type ErrorCode =
-  | "malformed_request"
-  | "invalid_token"
-  | "invalid_credentials"
-  | "wrong_password"
-  | "account_suspended"
-  | "not_found"
-  | "method_not_allowed"
-  | "request_timeout"
-  | "duplicate_email"
-  | "live_session_replaced"
-  | "not_live"
-  | "stale_offset"
-  | "session_deleted"
-  | "payload_too_large"
-  | "unsupported_media_type"
-  | "validation_failed"
-  | "limit_exceeded"
-  | "session_too_short"
-  | "invalid_photo"
-  | "invalid_reset_code"
-  | "rate_limited"
-  | "internal_error"
-  | "service_unavailable";
+  | 'malformed_request'
+  | 'invalid_token'
+  | 'invalid_credentials'
+  | 'wrong_password'
+  | 'account_suspended'
+  | 'not_found'
+  | 'method_not_allowed'
+  | 'request_timeout'
+  | 'duplicate_email'
+  | 'live_session_replaced'
+  | 'not_live'
+  | 'stale_offset'
+  | 'session_deleted'
+  | 'payload_too_large'
+  | 'unsupported_media_type'
+  | 'validation_failed'
+  | 'limit_exceeded'
+  | 'session_too_short'
+  | 'invalid_photo'
+  | 'invalid_reset_code'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'service_unavailable';
 export type ErrorBody = {
   code: ErrorCode;
   /** The request field or parameter that was refused. */
@@ -590,18 +537,18 @@ export type Health = {
   /** Version of the server. */
   version: string;
 };
-export type RiderStatus = "ok" | "needs_pickup" | "needs_help";
+export type RiderStatus = 'ok' | 'needs_pickup' | 'needs_help';
 export type Sport =
-  | "kite"
-  | "wind"
-  | "paragliding"
-  | "hang_gliding"
-  | "ski"
-  | "snowboard"
-  | "bike"
-  | "run"
-  | "hike"
-  | "other";
+  | 'kite'
+  | 'wind'
+  | 'paragliding'
+  | 'hang_gliding'
+  | 'ski'
+  | 'snowboard'
+  | 'bike'
+  | 'run'
+  | 'hike'
+  | 'other';
 export type LivePosition = {
   accuracyM: number | null;
   altM: number | null;
@@ -636,13 +583,8 @@ export type LiveRiderList = {
   totalCount: number;
 };
 export type LiveSort =
-  | "proximity"
-  | "altitude"
-  | "climb"
-  | "speed"
-  | "max_speed"
-  | "session_distance";
-export type LiveScope = "all" | "following";
+  'proximity' | 'altitude' | 'climb' | 'speed' | 'max_speed' | 'session_distance';
+export type LiveScope = 'all' | 'following';
 export type PublishLivePositionRequest = {
   accuracyM?: number | null;
   altM?: number | null;
@@ -716,7 +658,7 @@ export type CreatePhotoUploadRequest = {
   takenAt: string;
 };
 export type BinaryData = Blob;
-export type LiveState = "not_live" | "live" | "no_signal" | "finished";
+export type LiveState = 'not_live' | 'live' | 'no_signal' | 'finished';
 export type PublicLiveRider = {
   displayName: string;
   /** Null unless `liveState` is `finished`. */
@@ -736,8 +678,7 @@ export type CreateReportRequest = {
   sessionId?: string | null;
   userId: string;
 };
-export type Discipline =
-  "max_speed" | "max_altitude" | "max_climb" | "distance" | "ascent";
+export type Discipline = 'max_speed' | 'max_altitude' | 'max_climb' | 'distance' | 'ascent';
 export type HighScoreEntry = {
   /** The earlier of the session's start and its upload. */
   achievedAt: string;
@@ -755,8 +696,8 @@ export type ScoreList = {
   entries: HighScoreEntry[];
   ownBest: HighScoreEntry | null;
 };
-export type ScorePeriod = "day" | "month" | "year";
-export type ScoreScope = "following";
+export type ScorePeriod = 'day' | 'month' | 'year';
+export type ScoreScope = 'following';
 export type Statistics = {
   ascentM: number;
   avgSpeedMs: number;

@@ -83,6 +83,8 @@ pub struct SessionDetail {
 }
 
 /// Get one of the caller's sessions with its points and photos.
+///
+/// Fails with 410 `session_deleted` for an ID that the caller has deleted.
 #[utoipa::path(get, path = "/sessions/{id}", tag = "sessions", params(("id" = Uuid, Path)),
     responses((status = OK, description = "The session", body = SessionDetail)))]
 pub async fn get_session(
@@ -91,9 +93,10 @@ pub async fn get_session(
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<SessionDetail>> {
     let mut connection = state.pool.acquire().await?;
-    let session = queries::find_session(&mut *connection, user.id, id)
-        .await?
-        .ok_or_else(|| ApiError::not_found("session"))?;
+    let Some(session) = queries::find_session(&mut *connection, user.id, id).await? else {
+        queries::reject_deleted_id(&mut *connection, user.id, id).await?;
+        return Err(ApiError::not_found("session"));
+    };
     let points = tracks::fetch_track(&mut *connection, user.id, id).await?;
     let photos = photos::fetch_photos(&mut *connection, user.id, id).await?;
     Ok(Json(SessionDetail {

@@ -3,7 +3,11 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::types::{Session, SessionCursor, SessionSummary};
-use crate::{sport::Sport, statistics::Statistics};
+use crate::{
+    error::{ApiError, ApiResult, ErrorCode},
+    sport::Sport,
+    statistics::Statistics,
+};
 
 /// Returns up to `limit` sessions that follow `cursor`, newest first.
 pub async fn fetch_sessions(
@@ -114,19 +118,27 @@ pub async fn delete_session(
     Ok(())
 }
 
-pub async fn is_session_deleted(
+/// Fails with 410 if the user has deleted `session_id`.
+pub async fn reject_deleted_id(
     executor: impl PgExecutor<'_>,
     user_id: Uuid,
     session_id: Uuid,
-) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
+) -> ApiResult<()> {
+    let is_deleted = sqlx::query_scalar!(
         r#"SELECT EXISTS (SELECT FROM deleted_sessions WHERE user_id = $1 AND session_id = $2)
                AS "is_deleted!""#,
         user_id,
         session_id,
     )
     .fetch_one(executor)
-    .await
+    .await?;
+    if is_deleted {
+        return Err(ApiError::new(
+            ErrorCode::SessionDeleted,
+            "the session was deleted",
+        ));
+    }
+    Ok(())
 }
 
 struct SessionRow {

@@ -61,12 +61,7 @@ pub async fn create_session(
     let session = build_session(&request, &points)?;
 
     let mut transaction = users::begin_with_caller_lock(&state.pool, user.id).await?;
-    if queries::is_session_deleted(&mut *transaction, user.id, request.id).await? {
-        return Err(ApiError::new(
-            ErrorCode::SessionDeleted,
-            "the session was deleted",
-        ));
-    }
+    queries::reject_deleted_id(&mut *transaction, user.id, request.id).await?;
     if let Some(stored) = queries::find_session(&mut *transaction, user.id, request.id).await? {
         return Ok((StatusCode::OK, Json(stored)));
     }

@@ -54,6 +54,32 @@ async fn deletion_is_idempotent(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn answers_410_when_the_owner_reads_a_deleted_session(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Mia").await;
+    let session = SessionBuilder::default().upload(&user).await;
+
+    user.delete(session.get_path()).await.assert_status(204);
+
+    user.get(session.get_path())
+        .await
+        .assert_error(410, "session_deleted");
+}
+
+#[sqlx::test]
+async fn answers_404_when_another_user_reads_a_deleted_session(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let (owner, stranger) = (app.create_user("Mia").await, app.create_user("Tom").await);
+    let session = SessionBuilder::default().upload(&owner).await;
+
+    owner.delete(session.get_path()).await.assert_status(204);
+
+    stranger
+        .get(session.get_path())
+        .await
+        .assert_error(404, "not_found");
+}
+
+#[sqlx::test]
 async fn refuses_an_upload_that_arrives_after_the_deletion(pool: PgPool) {
     let user = TestApp::new(pool).create_user("Mia").await;
     let session = SessionBuilder::default();
