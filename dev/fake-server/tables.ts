@@ -40,7 +40,7 @@ export interface PhotoRow {
 }
 
 /** Ordered pairs of IDs, such as follower and followee. */
-export class Relation {
+class Relation {
   private readonly pairs = new Set<string>();
 
   has(fromId: string, toId: string): boolean {

@@ -3,7 +3,7 @@ import { normalizeBearing, toRadians, wrapLongitude } from '@/utils/geodesy';
 import type { Random } from './random';
 
 /** A rider's true state, relative to the scenario's origin. */
-export interface Motion {
+interface Motion {
   eastM: number;
   northM: number;
   altM: number;

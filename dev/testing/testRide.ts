@@ -7,7 +7,7 @@ import { createTestDevice } from './testDevice';
 import { launchProcess } from './testProcess';
 import { signInAs, startTestServer } from './testServer';
 
-export const RIDE_SPEED_MS = 10;
+const RIDE_SPEED_MS = 10;
 const FIX_INTERVAL_MS = 5000;
 const ORIGIN = { lat: 46, lon: 7 };
 

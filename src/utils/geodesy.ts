@@ -10,7 +10,7 @@ export interface MapRegion extends Coordinate {
   lonSpanDeg: number;
 }
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;

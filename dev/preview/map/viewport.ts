@@ -27,7 +27,7 @@ const clamp = (value: number, min: number, max: number) => Math.min(max, Math.ma
 const clampScale = (scale: number) => clamp(scale, MIN_POINTS_PER_DEGREE, MAX_POINTS_PER_DEGREE);
 
 /** In degrees of longitude. */
-export function toMercatorY(lat: number): number {
+function toMercatorY(lat: number): number {
   const clampedLat = clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG);
   return Math.asinh(Math.tan(toRadians(clampedLat))) / toRadians(1);
 }

@@ -9,7 +9,7 @@ import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 
-export const HOLD_DURATION_MS = 2000;
+const HOLD_DURATION_MS = 2000;
 
 interface HoldButtonProps {
   label: string;

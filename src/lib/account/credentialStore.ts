@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { KeyValueStorage } from '@/device/deviceServices';
 
-export interface Credential {
+interface Credential {
   userId: string;
   token: string;
   issuedAtMs: number;

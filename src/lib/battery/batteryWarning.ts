@@ -1,4 +1,4 @@
-export const CRITICAL_BATTERY_PCT = 5;
+const CRITICAL_BATTERY_PCT = 5;
 export const PRE_START_HINT_BELOW_PCT = 80;
 /** iOS reports 5 % steps, so only a larger rise shows that the phone was charged. */
 const RECHARGE_MARGIN_PCT = 5;

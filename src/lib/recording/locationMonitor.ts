@@ -5,7 +5,7 @@ import type { Fix } from '@/utils/trackPoint';
 import { hasValidCoordinate } from '../statistics/pointFilter';
 
 /** Approximate fixes are good enough to show, but not to record. */
-export function canReadLocation({ permission }: LocationAccess): boolean {
+function canReadLocation({ permission }: LocationAccess): boolean {
   return permission !== 'undetermined' && permission !== 'denied';
 }
 

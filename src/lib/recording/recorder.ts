@@ -16,7 +16,7 @@ import { getLastActivityMs, type Recording } from './recording';
 import { RecordingBuffer } from './recordingBuffer';
 
 /** A recording that is older at launch waits for the user's choice. */
-export const MAX_RELAUNCH_GAP_MS = 30 * 60_000;
+const MAX_RELAUNCH_GAP_MS = 30 * 60_000;
 
 /** SQLITE_FULL is the user's to resolve, and no fault of the app. */
 const isStorageFullError = (error: unknown) => String(error).includes('disk is full');

@@ -12,7 +12,7 @@ const MIN_ZOOM_FACTOR = 1.5;
 // A marker extends sideways from its position, so a fitted region needs room for it.
 const MARKER_MARGIN_FACTOR = 1.7;
 
-export function frameRiders(riders: readonly Coordinate[]): MapRegion {
+function frameRiders(riders: readonly Coordinate[]): MapRegion {
   const region = fitRegion(riders);
   return { ...region, lonSpanDeg: Math.min(360, region.lonSpanDeg * MARKER_MARGIN_FACTOR) };
 }

@@ -7,7 +7,7 @@ import { StoredValue } from '../storage/storedValue';
 
 export type Settings = Omit<User, 'id' | 'email' | 'createdAt'>;
 
-export const SETTINGS_RESOURCE = 'settings';
+const SETTINGS_RESOURCE = 'settings';
 
 /** Settings that mean nothing without an account. */
 const ACCOUNT_DEFAULTS = {

@@ -8,7 +8,7 @@ import { getPhoto, updatePhoto } from '../photos/photoRepository';
 import type { SessionContext } from '../sessions/sessionContext';
 import { toPhotoBody } from '../sessions/sessionConversion';
 
-export const CHUNK_BYTE_COUNT = 256 * 1024;
+const CHUNK_BYTE_COUNT = 256 * 1024;
 /** Enough for one chunk at about 35 kbit/s. */
 const CHUNK_TIMEOUT_MS = 60_000;
 
