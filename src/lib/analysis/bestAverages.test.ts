@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createTrackFromLegs, repeatLeg, TRACK_START_MS } from '../../../dev/testing/trackFixtures';
-import { AVERAGE_WINDOW_IDS, AVERAGE_WINDOWS, findBestAverage } from './bestAverages';
+import { AVERAGE_WINDOW_IDS, AVERAGE_WINDOWS, findBestAverages } from './bestAverages';
 import { buildTrackProfile } from './trackProfile';
 
 const profileLegs = (legs) => buildTrackProfile(createTrackFromLegs(legs), 'kite');
@@ -60,7 +60,7 @@ test.each(AVERAGE_WINDOW_IDS)('matches a brute-force search for the window %s', 
       const profile = profileLegs(legs);
       const expectedMs = searchByBruteForce(profile, AVERAGE_WINDOWS[id]);
 
-      const actualMs = findBestAverage(profile, id)?.speedMs ?? null;
+      const actualMs = findBestAverages(profile)[id]?.speedMs ?? null;
 
       expect(actualMs).toEqual(expectedMs === null ? null : expect.closeTo(expectedMs, 6));
     }),
@@ -71,7 +71,7 @@ test.each(AVERAGE_WINDOW_IDS)('matches a brute-force search for the window %s', 
 test('locates the fastest 10 s', () => {
   const legs = [5, 5, 9, 9, 5].map((speedMs) => ({ speedMs }));
 
-  expect(findBestAverage(profileLegs(legs), 'tenSeconds')).toEqual({
+  expect(findBestAverages(profileLegs(legs)).tenSeconds).toEqual({
     speedMs: expect.closeTo(9),
     timeRange: { startMs: TRACK_START_MS + 10_000, endMs: TRACK_START_MS + 20_000 },
   });
@@ -80,7 +80,7 @@ test('locates the fastest 10 s', () => {
 test('cuts the slower end segment to measure exactly 500 m', () => {
   const legs = [...repeatLeg(9, { speedMs: 10 }), { speedMs: 5, durationS: 30 }];
 
-  expect(findBestAverage(profileLegs(legs), 'fiveHundredMetres').speedMs).toBeCloseTo(500 / 55);
+  expect(findBestAverages(profileLegs(legs)).fiveHundredMetres.speedMs).toBeCloseTo(500 / 55);
 });
 
 test.each([
@@ -89,22 +89,22 @@ test.each([
 ])('does not measure 500 m across %s', (_name, breakLeg) => {
   const run = repeatLeg(6, { speedMs: 10 });
 
-  expect(findBestAverage(profileLegs([...run, breakLeg, ...run]), 'fiveHundredMetres')).toBeNull();
+  expect(findBestAverages(profileLegs([...run, breakLeg, ...run])).fiveHundredMetres).toBeNull();
 });
 
 test('counts a gap within the hour as a stop', () => {
   const run = repeatLeg(180, { speedMs: 10 });
   const profile = profileLegs([...run, { ...GAP, durationS: 1800 }, ...run]);
 
-  expect(findBestAverage(profile, 'hour').speedMs).toBeCloseTo(5);
+  expect(findBestAverages(profile).hour.speedMs).toBeCloseTo(5);
 });
 
 test('caps a spike that the maximum speed rejected', () => {
   const legs = [5, 5, 30, 5, 5].map((speedMs) => ({ speedMs }));
 
-  expect(findBestAverage(profileLegs(legs), 'tenSeconds').speedMs).toBeCloseTo(5);
+  expect(findBestAverages(profileLegs(legs)).tenSeconds.speedMs).toBeCloseTo(5);
 });
 
 test('finds nothing in an empty track', () => {
-  expect(findBestAverage(buildTrackProfile([], 'kite'), 'hour')).toBeNull();
+  expect(findBestAverages(buildTrackProfile([], 'kite')).hour).toBeNull();
 });

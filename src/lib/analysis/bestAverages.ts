@@ -55,42 +55,64 @@ function splitIntoRuns({ samples, statistics }: TrackProfile, canSpanGaps: boole
   return runs;
 }
 
+function joinTimeRanges(first: TimeRange, second: TimeRange): TimeRange {
+  return {
+    startMs: Math.min(first.startMs, second.startMs),
+    endMs: Math.max(first.endMs, second.endMs),
+  };
+}
+
 /** The fastest window whose leading edge is a point. Its trailing edge may cut a leg. */
 function slideWindow(legs: readonly Leg[], { axis, size }: AverageWindow): BestAverage | null {
-  const total = { durationS: 0, lengthM: 0 };
+  const isTimed = axis === 'durationS';
   let best: BestAverage | null = null;
   let tailIndex = 0;
+  let durationS = 0;
+  let lengthM = 0;
   for (const head of legs) {
-    total.durationS += head.durationS;
-    total.lengthM += head.lengthM;
-    let tail = legs[tailIndex];
-    while (tail && total[axis] - tail[axis] >= size) {
-      total.durationS -= tail.durationS;
-      total.lengthM -= tail.lengthM;
-      tailIndex += 1;
-      tail = legs[tailIndex];
-    }
-    if (!tail || total[axis] < size) continue;
-
-    const excessFraction = (total[axis] - size) / tail[axis];
-    const lengthM = total.lengthM - excessFraction * tail.lengthM;
-    const speedMs = lengthM / (total.durationS - excessFraction * tail.durationS);
-    if (!best || speedMs > best.speedMs) {
-      const startMs = Math.min(tail.startMs, head.startMs);
-      best = { speedMs, timeRange: { startMs, endMs: Math.max(tail.endMs, head.endMs) } };
+    durationS += head.durationS;
+    lengthM += head.lengthM;
+    for (let tail = legs[tailIndex]; tail; tail = legs[++tailIndex]) {
+      const excess = (isTimed ? durationS : lengthM) - size;
+      const tailSize = isTimed ? tail.durationS : tail.lengthM;
+      if (excess < 0) break;
+      if (excess < tailSize) {
+        const cutFraction = excess / tailSize;
+        const speedMs =
+          (lengthM - cutFraction * tail.lengthM) / (durationS - cutFraction * tail.durationS);
+        if (!best || speedMs > best.speedMs)
+          best = { speedMs, timeRange: joinTimeRanges(tail, head) };
+        break;
+      }
+      durationS -= tail.durationS;
+      lengthM -= tail.lengthM;
     }
   }
   return best;
 }
 
-/** Null when the track has no stretch as long as the window. Takes linear time. */
-export function findBestAverage(profile: TrackProfile, id: AverageWindowId): BestAverage | null {
-  const window = AVERAGE_WINDOWS[id];
+function findBestAverage(runs: readonly Leg[][], window: AverageWindow): BestAverage | null {
   // Speed is constant within a leg, so some fastest window starts or ends at a point.
-  return splitIntoRuns(profile, window.canSpanGaps)
+  return runs
     .flatMap((legs) => [slideWindow(legs, window), slideWindow([...legs].reverse(), window)])
     .reduce((best, candidate) => {
       const isFaster = candidate && (!best || candidate.speedMs > best.speedMs);
       return isFaster ? candidate : best;
     });
+}
+
+/** An average is null when the track has no stretch as long as its window. Takes linear time. */
+export function findBestAverages(
+  profile: TrackProfile,
+): Record<AverageWindowId, BestAverage | null> {
+  const continuousRuns = splitIntoRuns(profile, false);
+  const wholeTrack = splitIntoRuns(profile, true);
+  const findInWindow = (window: AverageWindow) =>
+    findBestAverage(window.canSpanGaps ? wholeTrack : continuousRuns, window);
+  return {
+    tenSeconds: findInWindow(AVERAGE_WINDOWS.tenSeconds),
+    fiveHundredMetres: findInWindow(AVERAGE_WINDOWS.fiveHundredMetres),
+    nauticalMile: findInWindow(AVERAGE_WINDOWS.nauticalMile),
+    hour: findInWindow(AVERAGE_WINDOWS.hour),
+  };
 }

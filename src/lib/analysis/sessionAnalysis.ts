@@ -2,7 +2,7 @@ import type { Sport } from '@/api/generated';
 import { fitRegion, type MapRegion } from '@/utils/geodesy';
 import type { TrackPoint } from '@/utils/trackPoint';
 
-import { findBestAverage, type AverageWindowId, type BestAverage } from './bestAverages';
+import { findBestAverages, type AverageWindowId, type BestAverage } from './bestAverages';
 import { buildChartSeries, type ChartMetric, type ChartSeries } from './chartSeries';
 import { createColorScale, type ColorScale } from './colorScale';
 import { buildTrackLines, type TrackLine } from './trackLines';
@@ -32,11 +32,6 @@ export function analyseSession(points: readonly TrackPoint[], sport: Sport): Ses
       speedMs: buildChartSeries(profile, 'speedMs'),
       altM: buildChartSeries(profile, 'altM'),
     },
-    bestAverages: {
-      tenSeconds: findBestAverage(profile, 'tenSeconds'),
-      fiveHundredMetres: findBestAverage(profile, 'fiveHundredMetres'),
-      nauticalMile: findBestAverage(profile, 'nauticalMile'),
-      hour: findBestAverage(profile, 'hour'),
-    },
+    bestAverages: findBestAverages(profile),
   };
 }
