@@ -98,16 +98,19 @@ pub async fn end_session(
         return Ok(());
     }
 
+    // `ended_at` makes the follow link report `finished`. With a stored position it is set only
+    // when that is deleted, so a rider who still needs help is never reported as finished.
     sqlx::query!(
         "INSERT INTO live_sessions AS stored (user_id, session_id, ended_sequence_number, ended_at)
-         VALUES ($1, $2, $3, now())
+         VALUES ($1, $2, $3, CASE WHEN $4 THEN now() END)
          ON CONFLICT (user_id, session_id) DO UPDATE SET
              ended_sequence_number = greatest(stored.ended_sequence_number, $3),
-             ended_at = coalesce(stored.ended_at, now()),
+             ended_at = coalesce(stored.ended_at, excluded.ended_at),
              updated_at = now()",
         user_id,
         session_id,
         sequence_number,
+        latest_sequence_number.is_none(),
     )
     .execute(&mut *connection)
     .await?;
@@ -163,7 +166,12 @@ async fn delete_position_if_ended_and_ok(
     user_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "DELETE FROM live_positions WHERE user_id = $1 AND is_ended AND rider_status = 'ok'",
+        "WITH deleted AS (
+             DELETE FROM live_positions WHERE user_id = $1 AND is_ended AND rider_status = 'ok'
+             RETURNING session_id
+         )
+         UPDATE live_sessions SET ended_at = now(), updated_at = now()
+         WHERE user_id = $1 AND session_id IN (SELECT session_id FROM deleted)",
         user_id,
     )
     .execute(connection)

@@ -135,11 +135,10 @@ async fn fetch_latest_end_time(
     pool: &PgPool,
     user_id: Uuid,
 ) -> sqlx::Result<Option<DateTime<Utc>>> {
-    let ended_at = sqlx::query_scalar!(
-        "SELECT ended_at FROM live_sessions WHERE user_id = $1 ORDER BY arrival_order DESC LIMIT 1",
+    sqlx::query_scalar!(
+        "SELECT max(ended_at) FROM live_sessions WHERE user_id = $1 AND NOT is_replaced",
         user_id,
     )
-    .fetch_optional(pool)
-    .await?;
-    Ok(ended_at.flatten())
+    .fetch_one(pool)
+    .await
 }

@@ -2,7 +2,7 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::util::{LiveSession, TestApp, TestUser, collect_field};
+use crate::util::{LiveSession, TestApp, TestUser, collect_field, parse_time};
 
 async fn create_rider_with_link(pool: PgPool) -> (TestApp, TestUser, String) {
     let app = TestApp::new(pool);
@@ -46,6 +46,46 @@ async fn rider_who_ended_while_needing_help_is_not_shown_as_finished(pool: PgPoo
     session.end(0).await;
 
     assert_eq!(app.get(link).await.parse_json()["liveState"], "no_signal");
+}
+
+#[sqlx::test]
+async fn rider_needing_help_is_not_shown_as_finished_after_the_position_expires(pool: PgPool) {
+    let (app, rider, link) = create_rider_with_link(pool).await;
+    let session = LiveSession::start_with(&rider, json!({ "fixAgeS": 2 * 3600 })).await;
+    session.set_status("needs_help").await;
+    session.end(0).await;
+
+    app.age_live_data("23 hours").await;
+
+    assert_eq!(app.get(link).await.parse_json()["liveState"], "not_live");
+}
+
+#[sqlx::test]
+async fn rider_who_reports_ok_after_the_end_is_finished_from_then_on(pool: PgPool) {
+    let (app, rider, link) = create_rider_with_link(pool).await;
+    let session = LiveSession::start(&rider).await;
+    session.set_status("needs_help").await;
+    session.end(0).await;
+    app.age_live_data("23 hours").await;
+
+    session.set_status("ok").await;
+    app.age_live_data("2 hours").await;
+
+    assert_eq!(app.get(link).await.parse_json()["liveState"], "finished");
+}
+
+#[sqlx::test]
+async fn finish_time_is_the_latest_end_of_two_phones(pool: PgPool) {
+    let (app, rider, link) = create_rider_with_link(pool).await;
+    let session = LiveSession::start(&rider).await;
+    LiveSession::new(&rider).end(0).await;
+    app.age_live_data("3 hours").await;
+
+    session.end(0).await;
+
+    let page = app.get(link).await.parse_json();
+    let finish_age = parse_time(&page["serverTime"]) - parse_time(&page["finishedAt"]);
+    assert_eq!(finish_age.num_hours(), 0);
 }
 
 #[sqlx::test]
