@@ -182,7 +182,7 @@ async fn build_auth_response(
 #[utoipa::path(post, path = "/auth/logout", tag = "auth",
     responses((status = NO_CONTENT, description = "The token is revoked")))]
 async fn log_out(State(state): State<AppState>, user: AuthenticatedUser) -> ApiResult<StatusCode> {
-    let mut transaction = users::begin_with_user_locks(&state.pool, &[user.id]).await?;
+    let mut transaction = users::begin_with_caller_lock(&state.pool, user.id).await?;
     live::end_sessions_of_token(&mut transaction, user.id, Some(user.token_id)).await?;
     token::revoke_token(&mut *transaction, user.token_id).await?;
     transaction.commit().await?;
@@ -231,7 +231,9 @@ async fn change_password(
         .hash_password(request.new_password)
         .await?;
 
-    let mut transaction = state.pool.begin().await?;
+    // A reset during the hashing has revoked this token, and its password must not be overwritten.
+    let mut transaction = users::begin_with_caller_lock(&state.pool, user.id).await?;
+    token::ensure_token_is_valid(&mut *transaction, user.token_id, user.id).await?;
     password::replace_password(
         &mut transaction,
         user.id,

@@ -3,7 +3,7 @@ use gustline_server::auth::token::{self, Claims, TokenCodec};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use crate::util::{PASSWORD, TestApp, TestResponse, TestUser};
+use crate::util::{DatabaseLock, PASSWORD, TestApp, TestRequest, TestResponse, TestUser};
 
 async fn sign_up(app: &TestApp, field: &str, value: impl Into<Value>) -> TestResponse {
     let mut body =
@@ -18,10 +18,9 @@ async fn log_in(app: &TestApp, email: &str, password: &str) -> TestResponse {
         .await
 }
 
-async fn change_password(user: &TestUser, current: &str, new: &str) -> TestResponse {
+fn change_password(user: &TestUser, current: &str, new: &str) -> TestRequest {
     user.put("/me/password")
         .json(json!({ "currentPassword": current, "newPassword": new }))
-        .await
 }
 
 async fn get_me_with_issued_token(app: &TestApp, response: &TestResponse) -> TestResponse {
@@ -265,6 +264,21 @@ async fn password_change_revokes_the_other_tokens(pool: PgPool) {
         .get("/me")
         .await
         .assert_error(401, "invalid_token");
+}
+
+#[sqlx::test]
+async fn password_change_refuses_a_token_revoked_during_the_request(pool: PgPool) {
+    let app = TestApp::new(pool.clone());
+    let user = app.create_user("Mia").await;
+    let lock = DatabaseLock::acquire(&pool, "SELECT FROM users FOR NO KEY UPDATE").await;
+    let change = tokio::spawn(change_password(&user, PASSWORD, "a new password").into_future());
+    lock.wait_for_blocked_statements(1).await;
+
+    app.execute_for_user(&user, "DELETE FROM tokens WHERE user_id = $1")
+        .await;
+    lock.release().await;
+
+    change.await.unwrap().assert_error(401, "invalid_token");
 }
 
 #[sqlx::test]
