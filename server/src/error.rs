@@ -144,7 +144,7 @@ impl IntoResponse for ApiError {
                 let error = Self::new(ErrorCode::RateLimited, self.to_string());
                 ([(header::RETRY_AFTER, retry_after_s)], error).into_response()
             }
-            Self::Database(error) if is_connection_failure(&error) => {
+            Self::Database(error) if is_transient_failure(&error) => {
                 tracing::warn!(%error, "database unavailable");
                 Self::database_unavailable().into_response()
             }
@@ -156,11 +156,14 @@ impl IntoResponse for ApiError {
     }
 }
 
-fn is_connection_failure(error: &sqlx::Error) -> bool {
+fn is_transient_failure(error: &sqlx::Error) -> bool {
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         // SQLSTATE 57P01 to 57P03: PostgreSQL is shutting down, has crashed or is starting.
-        sqlx::Error::Database(error) => error.code().is_some_and(|code| code.starts_with("57P")),
+        // 40P01 is a deadlock, as when two friends delete their accounts at the same time.
+        sqlx::Error::Database(error) => error
+            .code()
+            .is_some_and(|code| code.starts_with("57P") || code == "40P01"),
         _ => false,
     }
 }

@@ -7,7 +7,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::Path,
     state::AppState,
-    users::{UserSummary, begin_with_user_locks, fetch_user_summaries},
+    users::{UserSummary, begin_with_caller_and_user_locks, fetch_user_summaries},
 };
 
 /// List the users whom the caller has blocked.
@@ -37,7 +37,7 @@ pub async fn block_user(
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     ensure_other_user(caller.id, user_id)?;
-    let mut transaction = begin_with_user_locks(&state.pool, &[caller.id, user_id]).await?;
+    let mut transaction = begin_with_caller_and_user_locks(&state.pool, caller.id, user_id).await?;
     sqlx::query!(
         "INSERT INTO blocks (blocker_id, blocked_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
         caller.id,

@@ -9,7 +9,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::Path,
     state::AppState,
-    users::{UserSummary, begin_with_user_locks, fetch_user_summaries},
+    users::{UserSummary, begin_with_caller_and_user_locks, fetch_user_summaries},
 };
 
 /// Each list is ordered by name. A friend is in both.
@@ -57,7 +57,7 @@ pub async fn follow_user(
 ) -> ApiResult<StatusCode> {
     ensure_other_user(caller.id, user_id)?;
     // The locks keep a concurrent block from missing this follow.
-    let mut transaction = begin_with_user_locks(&state.pool, &[caller.id, user_id]).await?;
+    let mut transaction = begin_with_caller_and_user_locks(&state.pool, caller.id, user_id).await?;
     sqlx::query!(
         "SELECT id FROM users
          WHERE id = $2 AND suspended_at IS NULL

@@ -17,7 +17,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::{JsonBody, Query},
     state::AppState,
-    users::begin_with_user_locks,
+    users::begin_with_caller_lock,
 };
 
 /// Publish the caller's position and append it to the live track.
@@ -37,7 +37,7 @@ pub async fn publish_live_position(
         .write_position(Arc::clone(&update))
         .await?;
     if !is_written {
-        let mut transaction = begin_with_user_locks(&state.pool, &[claims.user_id]).await?;
+        let mut transaction = begin_with_caller_lock(&state.pool, claims.user_id).await?;
         token::ensure_token_is_valid(&mut *transaction, claims.token_id, claims.user_id).await?;
         lifecycle::start_or_resume_session(&mut transaction, &update).await?;
         transaction.commit().await?;
@@ -77,7 +77,7 @@ pub async fn end_live_session(
         ));
     }
 
-    let mut transaction = begin_with_user_locks(&state.pool, &[user.id]).await?;
+    let mut transaction = begin_with_caller_lock(&state.pool, user.id).await?;
     match query.session_id {
         Some(session_id) => {
             let sequence_number = sequence_number.unwrap_or(FINAL_SEQUENCE_NUMBER);
@@ -107,7 +107,7 @@ pub async fn set_rider_status(
     user: AuthenticatedUser,
     JsonBody(request): JsonBody<SetRiderStatusRequest>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = begin_with_user_locks(&state.pool, &[user.id]).await?;
+    let mut transaction = begin_with_caller_lock(&state.pool, user.id).await?;
     lifecycle::update_rider_status(
         &mut transaction,
         user.id,

@@ -20,8 +20,18 @@ pub async fn begin_with_caller_lock(
     pool: &PgPool,
     user_id: Uuid,
 ) -> ApiResult<PgTransaction<'static>> {
+    begin_with_caller_and_user_locks(pool, user_id, user_id).await
+}
+
+/// Like [`begin_with_caller_lock`], and also locks `user_id` if that user exists.
+pub async fn begin_with_caller_and_user_locks(
+    pool: &PgPool,
+    caller_id: Uuid,
+    user_id: Uuid,
+) -> ApiResult<PgTransaction<'static>> {
     let mut transaction = pool.begin().await?;
-    if lock_users(&mut transaction, &[user_id]).await?.is_empty() {
+    let locked_ids = lock_users(&mut transaction, &[caller_id, user_id]).await?;
+    if !locked_ids.contains(&caller_id) {
         return Err(ApiError::invalid_token());
     }
     Ok(transaction)

@@ -10,7 +10,7 @@ mod summary;
 use utoipa_axum::{router::OpenApiRouter, routes};
 
 pub use account::{User, fetch_user};
-pub use lock::{begin_with_caller_lock, begin_with_user_locks};
+pub use lock::{begin_with_caller_and_user_locks, begin_with_caller_lock, begin_with_user_locks};
 pub use summary::{UserSummary, fetch_user_summaries};
 
 use crate::state::AppState;

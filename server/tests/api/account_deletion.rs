@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use crate::util::{
     CHUNK_BYTE_COUNT, DatabaseLock, FakeSmtpServer, LiveSession, PASSWORD, PhotoUpload,
-    SessionBuilder, TestApp, TestRequest, TestUser,
+    SessionBuilder, TestApp, TestRequest, TestResponse, TestUser,
 };
 
 fn delete_account(user: &TestUser, password: &str) -> TestRequest {
@@ -105,18 +105,54 @@ async fn wrong_password_deletes_nothing(pool: PgPool) {
     user.get("/me").await.assert_status(200);
 }
 
-#[sqlx::test]
-async fn refuses_an_upload_that_overlaps_the_deletion(pool: PgPool) {
-    let app = TestApp::new(pool.clone());
-    let user = app.create_user("Mia").await;
-    let lock = DatabaseLock::acquire(&pool, "LOCK photos").await;
-    let deletion = tokio::spawn(delete_account(&user, PASSWORD).into_future());
+/// Sends `request` after the deletion of `user` has started and before it commits.
+async fn send_during_deletion(
+    app: &TestApp,
+    user: &TestUser,
+    request: TestRequest,
+) -> TestResponse {
+    let lock = DatabaseLock::acquire(&app.state.pool, "LOCK photos").await;
+    let deletion = tokio::spawn(delete_account(user, PASSWORD).into_future());
     lock.wait_for_blocked_statements(1).await;
-
-    let upload = tokio::spawn(SessionBuilder::default().send(&user).into_future());
+    let response = tokio::spawn(request.into_future());
     lock.wait_for_blocked_statements(2).await;
     lock.release().await;
-
     deletion.await.unwrap().assert_status(204);
-    upload.await.unwrap().assert_error(401, "invalid_token");
+    response.await.unwrap()
+}
+
+#[sqlx::test]
+async fn refuses_an_upload_that_overlaps_the_deletion(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Mia").await;
+
+    let response = send_during_deletion(&app, &user, SessionBuilder::default().send(&user)).await;
+
+    response.assert_error(401, "invalid_token");
+}
+
+#[sqlx::test]
+async fn refuses_an_end_of_live_that_overlaps_the_deletion(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Mia").await;
+    let request = user.delete(format!("/live?sessionId={}", Uuid::new_v4()));
+
+    let response = send_during_deletion(&app, &user, request).await;
+
+    response.assert_error(401, "invalid_token");
+}
+
+#[sqlx::test]
+async fn refuses_a_follow_or_a_block_that_overlaps_the_deletion(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let other_user = app.create_user("Tom").await;
+
+    for resource in ["follows", "blocks"] {
+        let user = app.create_user("Mia").await;
+        let request = user.put(format!("/{resource}/{}", other_user.id));
+
+        let response = send_during_deletion(&app, &user, request).await;
+
+        response.assert_error(401, "invalid_token");
+    }
 }

@@ -5,7 +5,9 @@ use std::convert::Infallible;
 use axum::{
     body::{Body, Bytes},
     http::Method,
+    response::IntoResponse,
 };
+use gustline_server::error::ApiError;
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -169,4 +171,14 @@ async fn cors_does_not_allow_an_unlisted_origin(pool: PgPool) {
     let response = request.header("origin", "https://other.example").await;
 
     assert!(!response.headers.contains_key("access-control-allow-origin"));
+}
+
+#[sqlx::test]
+async fn deadlock_answers_503(pool: PgPool) {
+    let error = sqlx::query("DO $$ BEGIN RAISE deadlock_detected; END $$")
+        .execute(&pool)
+        .await
+        .unwrap_err();
+
+    assert_eq!(ApiError::from(error).into_response().status(), 503);
 }
