@@ -165,3 +165,16 @@ async fn only_the_blocker_removes_the_block(pool: PgPool) {
         .assert_status(204);
     assert_eq!(app.count_rows("blocks").await, 0);
 }
+
+#[sqlx::test]
+async fn suspended_user_is_in_neither_list(pool: PgPool) {
+    let (app, mia, noah) = create_two_users(pool).await;
+    mia.befriend(&noah).await;
+
+    app.suspend_user(&noah).await;
+
+    assert_eq!(
+        mia.get("/follows").await.parse_json(),
+        json!({ "following": [], "followers": [] })
+    );
+}
