@@ -15,8 +15,8 @@ import { createDefaultTitle } from './defaultTitle';
 import { getLastActivityMs, type Recording } from './recording';
 import { RecordingBuffer } from './recordingBuffer';
 
-/** A recording that is older at launch waits for the user's choice. */
-const MAX_RELAUNCH_GAP_MS = 30 * 60_000;
+/** After a longer gap the phone may be at home, so the recording waits for the user's choice. */
+const MAX_GAP_MS = 30 * 60_000;
 
 /** SQLITE_FULL is the user's to resolve, and no fault of the app. */
 const isStorageFullError = (error: unknown) => String(error).includes('disk is full');
@@ -39,6 +39,8 @@ export class Recorder {
   private readonly mutex = new Mutex();
   private buffer: RecordingBuffer | null = null;
   private isRestored = false;
+  /** The newest fix, however inaccurate, or the Start or Continue that came after it. */
+  private lastActivityMs = 0;
 
   constructor(private readonly dependencies: RecorderDependencies) {}
 
@@ -57,6 +59,7 @@ export class Recorder {
       // The task comes first: if the insert fails or the process dies, its first batch stops it.
       await device.location.startTask(sport);
       await insertSession(database, createLocalSession({ ...session, ownerId, title }));
+      this.lastActivityMs = startedAtMs;
       this.setBuffer(new RecordingBuffer(session, []));
     });
   }
@@ -70,10 +73,18 @@ export class Recorder {
     });
   }
 
-  /** Returns the number of fixes that became points. */
-  addFixes(fixes: readonly Fix[]): Promise<number> {
+  /**
+   * Returns the number of fixes that became points. With `isLive`, a long gap without any fix
+   * interrupts the session as a late relaunch does, since the process may have been suspended.
+   */
+  addFixes(fixes: readonly Fix[], { isLive = false } = {}): Promise<number> {
     return this.runExclusive(async () => {
       const { buffer } = this;
+      const longestGapMs = this.advanceLastActivity(fixes);
+      if (buffer && isLive && longestGapMs > MAX_GAP_MS) {
+        buffer.isInterrupted = true;
+        this.setBuffer(buffer);
+      }
       if (!buffer || buffer.isInterrupted) {
         await this.dependencies.device.location.stopTask();
         return 0;
@@ -92,7 +103,9 @@ export class Recorder {
     return this.runExclusive(async () => {
       const { buffer } = this;
       if (!buffer?.isInterrupted) return;
-      await this.dependencies.device.location.startTask(buffer.session.sport);
+      const { location, clock } = this.dependencies.device;
+      await location.startTask(buffer.session.sport);
+      this.lastActivityMs = Math.max(this.lastActivityMs, clock.getTimeMs());
       buffer.isInterrupted = false;
       this.setBuffer(buffer);
     });
@@ -154,11 +167,21 @@ export class Recorder {
       const { id, sport, startedAtMs } = session;
       const points = await listRecordedPoints(database, id);
       const buffer = new RecordingBuffer({ id, sport, startedAtMs }, points);
-      const gapMs = device.clock.getTimeMs() - getLastActivityMs(buffer.createSnapshot());
-      buffer.isInterrupted = gapMs > MAX_RELAUNCH_GAP_MS;
+      this.lastActivityMs = getLastActivityMs(buffer.createSnapshot());
+      buffer.isInterrupted = device.clock.getTimeMs() - this.lastActivityMs > MAX_GAP_MS;
       this.setBuffer(buffer);
     }
     this.isRestored = true;
+  }
+
+  /** Returns the longest interval that ends at one of `fixes`, in milliseconds. */
+  private advanceLastActivity(fixes: readonly Fix[]): number {
+    let longestGapMs = 0;
+    for (const timeMs of fixes.map((fix) => fix.timestampMs).sort((a, b) => a - b)) {
+      longestGapMs = Math.max(longestGapMs, timeMs - this.lastActivityMs);
+      this.lastActivityMs = Math.max(this.lastActivityMs, timeMs);
+    }
+    return longestGapMs;
   }
 
   /** Points that cannot be written stay in memory and are written with the next ones. */

@@ -21,6 +21,11 @@ export const STORAGE_FULL_NOTICE = {
   body: 'Your track so far is safe. Free up some space to keep the rest.',
 };
 
+export const INTERRUPTION_NOTICE = {
+  title: 'Recording and Live are paused',
+  body: 'There was no GPS for over 30 minutes. Open Gustline to continue or save.',
+};
+
 interface TrackingDependencies {
   device: DeviceServices;
   database: Database;
@@ -68,6 +73,18 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
     }
   }
 
+  /** Returns the number of fixes that became points. */
+  async function recordFixes(fixes: Fix[]): Promise<number> {
+    const isInterrupted = () => recorder.state.get()?.isInterrupted;
+    const wasInterrupted = isInterrupted();
+    const isLive = livePublisher.state.get()?.isEnabled;
+    const addedPointCount = await recorder.addFixes(fixes, { isLive });
+    if (isInterrupted() && !wasInterrupted) {
+      await device.notifications.showNotification(INTERRUPTION_NOTICE).catch(reportFailure);
+    }
+    return addedPointCount;
+  }
+
   /** The position waits for other requests only while a pending restriction holds it back. */
   async function sendLiveUpdates(): Promise<void> {
     const isRestricted = await settings.hasPendingRestriction();
@@ -80,7 +97,7 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
   async function handleFixes(fixes: Fix[]): Promise<void> {
     await dependencies.ensureRestored();
     locationMonitor.addFixes(fixes);
-    const addedPointCount = await recorder.addFixes(fixes);
+    const addedPointCount = await recordFixes(fixes);
 
     const timeMs = clock.getTimeMs();
     if (addedPointCount === 0 && Math.abs(timeMs - lastFollowUpMs) < FOLLOW_UP_INTERVAL_MS) return;
