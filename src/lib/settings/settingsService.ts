@@ -30,7 +30,7 @@ const DEFAULT_SETTINGS: Settings = {
 export class SettingsService {
   readonly state: StoredValue<Settings>;
   private readonly updateRequest: RequestType<UpdateMeRequest>;
-  /** Counts local changes, so that a reply that one of them has overtaken is not applied. */
+  /** Counts changes and their deliveries, so that a reply that predates one is not applied. */
   private revision = 0;
 
   constructor(
@@ -48,6 +48,7 @@ export class SettingsService {
           url: '/me',
           data,
         });
+        this.revision += 1;
         if (account.getUserId() === ownerId) await this.applyUser(reply.data);
       },
     });
@@ -57,7 +58,7 @@ export class SettingsService {
     const ownerId = this.account.getUserId();
     this.revision += 1;
     await Promise.all([
-      ownerId && this.updateRequest.enqueue(ownerId, SETTINGS_RESOURCE, changes),
+      ownerId && this.enqueueOrRestore(ownerId, changes, this.state.get()),
       this.state.update(changes.publicFollow === false ? { ...changes, followUrl: null } : changes),
     ]);
   }
@@ -96,5 +97,19 @@ export class SettingsService {
 
   clearAccountSettings(): Promise<void> {
     return this.state.update(ACCOUNT_DEFAULTS);
+  }
+
+  /** A change that the server will never get must not stay on screen, least of all friends-only. */
+  private async enqueueOrRestore(
+    ownerId: string,
+    changes: UpdateMeRequest,
+    previous: Settings,
+  ): Promise<void> {
+    try {
+      await this.updateRequest.enqueue(ownerId, SETTINGS_RESOURCE, changes);
+    } catch (error) {
+      await this.state.update(previous);
+      throw error;
+    }
   }
 }
