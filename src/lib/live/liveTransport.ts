@@ -8,6 +8,7 @@ import type { ReadonlyObservable } from '@/utils/observableValue';
 
 import type { Account } from '../account/account';
 import type { SettingsService } from '../settings/settingsService';
+import { LAST_POSITION_LIFETIME_MS } from './liveSession';
 import { createPublishRequest, type PositionSnapshot } from './positionSnapshot';
 
 /** Shorter than the interval between points, so that a request never delays the next one. */
@@ -49,7 +50,8 @@ export class LiveTransport {
     return this.mutex.runExclusive(async () => {
       const isRestricted = await settings.hasPendingRestriction();
       const position = getPosition();
-      if (!position) return false;
+      // Nobody would see an expired position, but it could replace another phone's live session.
+      if (!position || this.isExpired(position)) return false;
       if (this.isAcknowledged(position)) return true;
       if (isRestricted) throw createRetryableError();
 
@@ -70,6 +72,10 @@ export class LiveTransport {
     return this.mutex.runExclusive(() =>
       this.sendRequest(ownerId, { method: 'DELETE', url: '/live', params }),
     );
+  }
+
+  private isExpired({ timestampMs }: PositionSnapshot): boolean {
+    return this.dependencies.clock.getTimeMs() - timestampMs >= LAST_POSITION_LIFETIME_MS;
   }
 
   private isAcknowledged({ sessionId, sequenceNumber }: PositionSnapshot): boolean {

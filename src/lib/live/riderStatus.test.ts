@@ -5,7 +5,7 @@ import { blockWrites, emitFixes, startLiveRide, waitUntil } from '../../../dev/t
 import { setNetworkOnline } from '../../../dev/testing/testServer';
 import { deleteAccount } from '../account/accountActions';
 import { saveRecording } from '../recording/recordingActions';
-import { readLiveSession } from './liveSession';
+import { LAST_POSITION_LIFETIME_MS, readLiveSession } from './liveSession';
 
 async function startRide(pointCount = 1) {
   const ride = await startLiveRide();
@@ -96,6 +96,22 @@ describe('after Stop', () => {
       }),
     );
     expect(ride.listPublished()).toHaveLength(2);
+  });
+
+  it("does not replace another phone's live session with a position that has expired", async () => {
+    const ride = await startRide(0);
+    setNetworkOnline(ride, false);
+    await ride.setStatus('needs_pickup');
+    await emitFixes(ride.device, 1);
+    await saveRecording(ride.services);
+    ride.device.clock.advanceBy(LAST_POSITION_LIFETIME_MS);
+    const sessionId = randomUUID();
+    ride.server.seed.addLivePosition(ride.auth.user.id, { sessionId });
+
+    setNetworkOnline(ride, true);
+    await ride.waitUntilSent();
+
+    expect(ride.getStoredLive().position.sessionId).toBe(sessionId);
   });
 
   it('leaves no position on the phone once the account is deleted', async () => {
