@@ -28,9 +28,18 @@ export function createAppStore(services: AppServices) {
 
   mirrorServices(services, store.dispatch);
   invalidateOnSessionChange(services, store.dispatch);
-  setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) =>
-    services.isOnline.subscribe((isOnline) => dispatch(isOnline ? onOnline() : onOffline())),
-  );
+  // `onOnline` refetches every mounted query, so a reconnect waits for the foreground.
+  setupListeners(store.dispatch, (dispatch, { onOnline, onOffline }) => {
+    const { isOnline, isForeground } = services;
+    const reportConnection = () => {
+      if (!isOnline.get()) dispatch(onOffline());
+      else if (isForeground.get() && !store.getState().api.config.online) dispatch(onOnline());
+    };
+    const subscriptions = [isOnline, isForeground].map((value) =>
+      value.subscribe(reportConnection),
+    );
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  });
 
   // One account must never see what was cached for another.
   let cacheOwnerId = services.account.getUserId();
