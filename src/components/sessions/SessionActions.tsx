@@ -6,8 +6,8 @@ import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import type { LocalSession } from '@/lib/sessions/localSession';
-import { TOO_SHORT_MESSAGE } from '@/lib/upload/uploadMessages';
-import { isTooShortToUpload } from '@/lib/upload/uploadStatus';
+import { TOO_LONG_MESSAGE, TOO_SHORT_MESSAGE } from '@/lib/upload/uploadMessages';
+import { isTooLongToUpload, isTooShortToUpload } from '@/lib/upload/uploadStatus';
 
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -28,7 +28,7 @@ export function SessionActions({ session, onShare }: { session: LocalSession; on
 
   function startUpload() {
     runChange(sessionUploader.startUpload(session.id), (result) => {
-      setWasRefused(result === 'too_short');
+      setWasRefused(result === 'too_short' || result === 'too_long');
       if (result === 'sign_in_required') setOpenSheet('sign_in');
     });
   }
@@ -36,6 +36,7 @@ export function SessionActions({ session, onShare }: { session: LocalSession; on
   return (
     <View style={styles.actions}>
       {wasRefused && isTooShortToUpload(session) && <Banner message={TOO_SHORT_MESSAGE} />}
+      {wasRefused && isTooLongToUpload(session) && <Banner message={TOO_LONG_MESSAGE} />}
       {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <UploadNotice session={session} />
       <View style={styles.buttons}>

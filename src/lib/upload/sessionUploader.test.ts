@@ -79,6 +79,13 @@ describe('a session', () => {
     expect(await phone.sessionUploader.startUpload(shortId)).toBe('too_short');
   });
 
+  test('of over 50,000 points is refused before the upload makes its trim final', async () => {
+    const longId = await storeSession(phone, { pointCount: 50_001 });
+
+    expect(await phone.sessionUploader.startUpload(longId)).toBe('too_long');
+    expect(await readSession(phone, longId)).toMatchObject({ status: 'saved' });
+  });
+
   test('of exactly 60 s is uploaded', async () => {
     const id = await storeSession(phone, { points: createSteadyTrack({ durationS: 60 }) });
 

@@ -17,12 +17,12 @@ import { listTrackPoints } from '../sessions/trackPointRepository';
 import type { SqlExecutor } from '../storage/database';
 import { PhotoTransfer } from './photoTransfer';
 import { UploadAttempts } from './uploadAttempts';
-import { isTooShortToUpload, refreshUploadStatus } from './uploadStatus';
+import { isTooLongToUpload, isTooShortToUpload, refreshUploadStatus } from './uploadStatus';
 
 /** Enough for a 10-hour track at about 70 kbit/s. */
 const SESSION_TIMEOUT_MS = 120_000;
 
-export type UploadStartResult = 'started' | 'too_short' | 'sign_in_required';
+export type UploadStartResult = 'started' | 'too_short' | 'too_long' | 'sign_in_required';
 
 /** Uploads a session with its points, then its photos. Every step can be repeated safely. */
 export class SessionUploader {
@@ -50,6 +50,7 @@ export class SessionUploader {
     const ownerId = this.context.account.getUserId();
     const current = await this.library.getSession(sessionId);
     if (current && isTooShortToUpload(current)) return 'too_short';
+    if (current && isTooLongToUpload(current)) return 'too_long';
     if (ownerId === null) return 'sign_in_required';
 
     await this.library.changeSession(sessionId, async (session, transaction) => {

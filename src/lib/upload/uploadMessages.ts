@@ -3,6 +3,8 @@ import { MIN_UPLOAD_DURATION_S, MIN_UPLOAD_POINT_COUNT } from './uploadStatus';
 
 export const TOO_SHORT_MESSAGE = `This session is too short to upload. It needs at least ${MIN_UPLOAD_DURATION_S} seconds and ${MIN_UPLOAD_POINT_COUNT} GPS points.`;
 
+export const TOO_LONG_MESSAGE = 'This session is too long to upload. Trim it to 60 hours or less.';
+
 const MESSAGES_BY_CODE: Partial<Record<UploadErrorCode, string>> = {
   no_connection: 'The connection kept dropping.',
   request_timeout: 'The connection was too slow.',

@@ -6,11 +6,17 @@ import type { SqlExecutor } from '../storage/database';
 
 export const MIN_UPLOAD_DURATION_S = 60;
 export const MIN_UPLOAD_POINT_COUNT = 3;
+/** The server's limit: about 69 hours of recording. */
+const MAX_UPLOAD_POINT_COUNT = 50_000;
 
 export function isTooShortToUpload(session: LocalSession): boolean {
   return (
     getDurationS(session) < MIN_UPLOAD_DURATION_S || session.pointCount < MIN_UPLOAD_POINT_COUNT
   );
+}
+
+export function isTooLongToUpload(session: LocalSession): boolean {
+  return session.pointCount > MAX_UPLOAD_POINT_COUNT;
 }
 
 /** Derives the status of a session that is on the server from its photos. */
