@@ -40,7 +40,12 @@ export function SheetFrame({ title, accessory, onClose, children }: SheetFramePr
   const surfaceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetPt.get() }] }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.root} accessibilityViewIsModal>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={styles.root}
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => onClose()}
+    >
       <Pressable role="button" aria-label="Close" onPress={() => onClose()} style={styles.scrim} />
       <Animated.View style={[styles.surface, { marginTop: insets.top + spacing.lg }, surfaceStyle]}>
         <GestureDetector gesture={dragGesture}>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
@@ -192,4 +192,13 @@ test('closing the sheet returns to the screen beneath it', async () => {
   await pressControl('Close');
 
   await waitFor(() => expect(screen.queryByText('Call rescue')).toBeNull());
+});
+
+test("closes on VoiceOver's escape gesture", async () => {
+  await openRescue({ path: '/' });
+  await pressControl('Rescue');
+
+  fireEvent(await screen.findByRole('button', { name: 'Call rescue' }), 'accessibilityEscape');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Call rescue' })).toBeNull());
 });

@@ -51,6 +51,8 @@ export function HoldButton({ label, icon, color, onHold }: HoldButtonProps) {
       aria-label={label}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => onHold()}
+      // iOS reports a screen reader's double tap here, and not as the `activate` action.
+      onAccessibilityTap={() => onHold()}
       onPressIn={() => setIsHeld(true)}
       onPressOut={() => setIsHeld(false)}
       style={[styles.button, { borderColor: colors[color] }]}

@@ -247,6 +247,12 @@ describe('touch lock', () => {
     expect(await screen.findByRole('button', { name: 'Stop' })).toBeVisible();
   });
 
+  it("unlocks on VoiceOver's double tap", async () => {
+    await renderLockedTrack();
+    fireEvent(await screen.findByRole('button', { name: 'Hold to unlock' }), 'accessibilityTap');
+    expect(await screen.findByRole('button', { name: 'Stop' })).toBeVisible();
+  });
+
   it('opens Rescue after a hold', async () => {
     const { holdButton } = await renderLockedTrack();
     await holdButton('Hold for Rescue', 2000);
