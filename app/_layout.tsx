@@ -9,7 +9,8 @@ export const unstable_settings = { anchor: '(drawer)' };
 export default function RootLayout() {
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* From iOS 26 a swipe anywhere goes back by default, also on a map, a chart or a photo. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(drawer)" />
         <Stack.Screen
           name="rescue"

@@ -1,4 +1,4 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { SessionDetail } from '@/components/analysis/SessionDetail';
 import { SessionGate } from '@/components/analysis/SessionGate';
@@ -9,12 +9,8 @@ export default function SessionDetailRoute() {
   // Starts reading the track together with the session, not after it.
   useGetSessionTrackQuery(id);
   return (
-    <>
-      {/* From iOS 26 a swipe anywhere goes back by default, which would take the chart's drag. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <SessionGate sessionId={id}>
-        {(session) => <SessionDetail key={id} session={session} />}
-      </SessionGate>
-    </>
+    <SessionGate sessionId={id}>
+      {(session) => <SessionDetail key={id} session={session} />}
+    </SessionGate>
   );
 }
