@@ -44,6 +44,7 @@ export function createTestDevice({ apiUrl = '', clock = new FakeClock() } = {}) 
     system: {
       openDialler: createAsyncMock(),
       openAppSettings: createAsyncMock(),
+      openLocationSettings: createAsyncMock(),
       setKeepAwake: createAsyncMock(),
       playHaptic: jest.fn(),
       createUuid: randomUUID,

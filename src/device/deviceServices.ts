@@ -138,6 +138,8 @@ export interface SystemService {
   /** Rejects when the phone has no dialler. */
   openDialler(phoneNumber: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** The switch for the whole phone. iOS has no link to it and opens the app's settings. */
+  openLocationSettings(): Promise<void>;
   setKeepAwake(isEnabled: boolean): Promise<void>;
   playHaptic(kind: 'impact' | 'success' | 'warning'): void;
   createUuid(): string;

@@ -1,8 +1,14 @@
+import { useCallback } from 'react';
+
 import type { LocationAccess } from '@/device/deviceServices';
 import { findLocationProblem, type LocationProblem } from '@/lib/recording/locationMonitor';
 
 import { useAppSelector } from './useAppStore';
+import { useIsScreenActive } from './useIsScreenActive';
+import { usePolling } from './usePolling';
 import { useServices } from './useServices';
+
+const SERVICES_POLL_INTERVAL_MS = 2000;
 
 interface LocationAccessControls {
   /** Null until it has been read. It is read again whenever the app returns to the foreground. */
@@ -17,10 +23,23 @@ interface LocationAccessControls {
 export function useLocationAccess(): LocationAccessControls {
   const { locationMonitor, device, runDetached } = useServices();
   const access = useAppSelector((state) => state.services.locationAccess);
+  const problem = access && findLocationProblem(access);
+  const areServicesOff = problem === 'servicesOff';
+
+  // Android's quick settings switch location on while the app stays in the foreground.
+  const refreshAccess = useCallback(
+    () => runDetached(locationMonitor.refreshAccess()),
+    [locationMonitor, runDetached],
+  );
+  usePolling(refreshAccess, SERVICES_POLL_INTERVAL_MS, useIsScreenActive() && areServicesOff);
+
   return {
     access,
-    problem: access && findLocationProblem(access),
+    problem,
     requestPermission: () => locationMonitor.requestForegroundPermission(),
-    openSettings: () => runDetached(device.system.openAppSettings()),
+    openSettings: () =>
+      runDetached(
+        areServicesOff ? device.system.openLocationSettings() : device.system.openAppSettings(),
+      ),
   };
 }

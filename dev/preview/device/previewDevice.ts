@@ -70,6 +70,7 @@ const fakeSystem: SystemService = {
     logEvent('dialler', phoneNumber);
   },
   openAppSettings: async () => logEvent('settings', 'Opened the app’s system settings'),
+  openLocationSettings: async () => logEvent('settings', 'Opened the phone’s location settings'),
   setKeepAwake: async () => undefined,
   playHaptic: () => undefined,
   createUuid: () => crypto.randomUUID(),

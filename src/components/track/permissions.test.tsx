@@ -30,18 +30,18 @@ it('offers the settings when the prompt is refused', async () => {
 });
 
 it.each([
-  ['denied', true, 'Location access is off'],
-  ['approximate', true, 'Precise location is off'],
-  ['always', false, 'Location is switched off'],
+  ['denied', true, 'Location access is off', 'openAppSettings'],
+  ['approximate', true, 'Precise location is off', 'openAppSettings'],
+  ['always', false, 'Location is switched off', 'openLocationSettings'],
 ])(
   'links to the settings and does not start with permission=%s, services=%s',
-  async (permission, areServicesEnabled, title) => {
+  async (permission, areServicesEnabled, title, expectedMethod) => {
     const { device } = await renderWithAccess(permission, areServicesEnabled);
     await pressControl('Start');
     await screen.findByText(title);
     await pressControl('Open settings');
 
-    expect(device.system.openAppSettings).toHaveBeenCalledTimes(1);
+    expect(device.system[expectedMethod]).toHaveBeenCalledTimes(1);
     expect(device.location.isTaskRunning).toBe(false);
   },
 );
@@ -55,6 +55,16 @@ it('notices access that was granted in the settings', async () => {
   device.lifecycle.foreground.set(true);
 
   await waitUntilTextIsGone(/^Location access is off/);
+});
+
+it('notices location being switched on while the app stays in the foreground', async () => {
+  const { device } = await renderWithAccess('always', false);
+  await screen.findByText(/^Location is switched off/);
+
+  device.location.access = { permission: 'always', areServicesEnabled: true };
+  device.clock.advanceBy(2000);
+
+  await waitUntilTextIsGone(/^Location is switched off/);
 });
 
 it('records with foreground permission, and warns until "Always" is granted', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { SystemService } from '../deviceServices';
 
@@ -20,6 +21,11 @@ export const systemService: SystemService = {
   },
 
   openAppSettings: () => Linking.openSettings(),
+
+  openLocationSettings: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   setKeepAwake: (isEnabled) =>
     isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
