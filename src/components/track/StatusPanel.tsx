@@ -21,6 +21,8 @@ const ESTIMATED_CLOSED_HEIGHT_PT = 48;
 const ESTIMATED_OPEN_HEIGHT_PT = 294;
 const SETTLE_DURATION_MS = 220;
 const SWIPE_THRESHOLD_PT = 24;
+/** An animation's last frames move less than a pixel, so its last layout precedes its end. */
+const SETTLED_FRACTION_TOLERANCE = 0.01;
 
 interface StatusPanelProps {
   isOpen: boolean;
@@ -75,7 +77,8 @@ export function StatusPanel({
   const measureValues = ({ nativeEvent }: LayoutChangeEvent) =>
     (showsAllValues ? openHeightPt : closedHeightPt).set(nativeEvent.layout.height);
   const measurePanel = ({ nativeEvent }: LayoutChangeEvent) => {
-    if (Number.isInteger(openFraction.get())) onHeightChange(nativeEvent.layout.height);
+    const remainingFraction = Math.min(openFraction.get(), 1 - openFraction.get());
+    if (remainingFraction < SETTLED_FRACTION_TOLERANCE) onHeightChange(nativeEvent.layout.height);
   };
   const togglePanel = () => onOpenChange(!isOpen);
 
