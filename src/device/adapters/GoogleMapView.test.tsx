@@ -69,6 +69,34 @@ test('neither pads nor moves a map that is not ready', () => {
   expect(mockFitToCoordinates).not.toHaveBeenCalled();
 });
 
+test.each([
+  [
+    { top: 40, bottom: 200 },
+    { top: 40, bottom: 200 },
+  ],
+  [
+    { top: 108, bottom: 530 },
+    { top: 22, bottom: 530 },
+  ],
+  [
+    { top: 108, bottom: 600 },
+    { top: 0, bottom: 552 },
+  ],
+])('limits the padding %j to %j on a map of 600 pt', (padding, expected) => {
+  renderReadyMap({ padding });
+  expect(getNativeProps('map').mapPadding).toEqual({ ...expected, left: 0, right: 0 });
+});
+
+test('replaces its polylines when Android creates the map again', () => {
+  renderReadyMap({ polylines: [{ id: 'track', coordinates: [], color: '#4FE0C0', widthPt: 2 }] });
+  const firstPolyline = screen.getByTestId('polyline');
+
+  fireEvent(screen.getByTestId('map'), 'mapReady');
+
+  expect(firstPolyline).not.toBeOnTheScreen();
+  expect(screen.getByTestId('polyline')).toBeOnTheScreen();
+});
+
 test('moves the map when the region changes, and not on other updates', () => {
   renderReadyMap();
   screen.rerender(createMap({ markers: [] }));

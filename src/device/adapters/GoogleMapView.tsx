@@ -1,11 +1,11 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { Fragment, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { createMapStyle } from '@/constants/mapStyle';
 import type { MapViewProps } from '../mapView';
 import { GoogleMapMarker, GoogleMapPolyline } from './GoogleMapOverlays';
-import { fromNativeRegion, toCorners, toNativeRegion } from './mapGeometry';
+import { fromNativeRegion, toCorners, toNativePadding, toNativeRegion } from './mapGeometry';
 
 export function GoogleMapView({
   theme,
@@ -19,12 +19,14 @@ export function GoogleMapView({
   const mapRef = useRef<MapView>(null);
   const hasFittedRegion = useRef(false);
   const [initialRegion] = useState(() => toNativeRegion(region));
-  const [isMapReady, setIsMapReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
+  const [heightPt, setHeightPt] = useState(0);
   const mapStyle = useMemo(() => createMapStyle(theme.colors), [theme]);
 
+  // Android creates the map again whenever its screen returns to view.
+  const recreationCount = Math.max(0, readyCount - 1);
   // Android throws on padding or a camera move before the map exists and has a size.
-  const canMoveCamera = isMapReady && hasSize;
+  const canMoveCamera = readyCount > 0 && heightPt > 0;
 
   useEffect(() => {
     if (!canMoveCamera) return;
@@ -39,7 +41,7 @@ export function GoogleMapView({
       style={StyleSheet.absoluteFill}
       customMapStyle={mapStyle}
       initialRegion={initialRegion}
-      mapPadding={canMoveCamera ? { top: 0, bottom: 0, left: 0, right: 0, ...padding } : undefined}
+      mapPadding={canMoveCamera ? toNativePadding(padding, heightPt) : undefined}
       paddingAdjustmentBehavior="never"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -50,24 +52,27 @@ export function GoogleMapView({
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
-      onMapReady={() => setIsMapReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.height > 0) setHasSize(true);
+        if (layout.width > 0 && layout.height > 0) setHeightPt(layout.height);
       }}
       onRegionChangeComplete={(visibleRegion, { isGesture }) =>
         onRegionChange?.(fromNativeRegion(visibleRegion), isGesture ?? false)
       }
     >
-      {polylines?.map((polyline) => (
-        <GoogleMapPolyline key={polyline.id} {...polyline} />
-      ))}
-      {markers?.map((marker) => (
-        <GoogleMapMarker
-          key={marker.id}
-          {...marker}
-          contentKey={`${theme.name}:${marker.contentKey}`}
-        />
-      ))}
+      {/* A recreated map restores each polyline as it was first added, so the key replaces them. */}
+      <Fragment key={recreationCount}>
+        {polylines?.map((polyline) => (
+          <GoogleMapPolyline key={polyline.id} {...polyline} />
+        ))}
+        {markers?.map((marker) => (
+          <GoogleMapMarker
+            key={marker.id}
+            {...marker}
+            contentKey={`${theme.name}:${marker.contentKey}`}
+          />
+        ))}
+      </Fragment>
     </MapView>
   );
 }

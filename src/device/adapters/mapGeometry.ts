@@ -1,4 +1,4 @@
-import type { LatLng, Region } from 'react-native-maps';
+import type { EdgePadding, LatLng, Region } from 'react-native-maps';
 
 import { normalizeBearing, wrapLongitude, type Coordinate, type MapRegion } from '@/utils/geodesy';
 
@@ -6,6 +6,7 @@ import { normalizeBearing, wrapLongitude, type Coordinate, type MapRegion } from
 const MAX_LATITUDE_DEG = 85;
 /** Both SDKs join two corners the short way around the globe. */
 const MAX_LONGITUDE_SPAN_DEG = 179;
+const MIN_UNPADDED_HEIGHT_PT = 48;
 
 export const toLatLng = ({ lat, lon }: Coordinate): LatLng => ({ latitude: lat, longitude: lon });
 
@@ -38,4 +39,14 @@ export function fromNativeRegion(region: Region): MapRegion {
     latSpanDeg: latitudeDelta,
     lonSpanDeg: longitudeDelta < 0 ? normalizeBearing(longitudeDelta) : longitudeDelta,
   };
+}
+
+/** Leaves an area to fit a region into, also when a panel with large text covers the whole map. */
+export function toNativePadding(
+  { top, bottom } = { top: 0, bottom: 0 },
+  heightPt: number,
+): EdgePadding {
+  const maxPaddingPt = Math.max(0, heightPt - MIN_UNPADDED_HEIGHT_PT);
+  const bottomPt = Math.min(bottom, maxPaddingPt);
+  return { top: Math.min(top, maxPaddingPt - bottomPt), bottom: bottomPt, left: 0, right: 0 };
 }
