@@ -35,6 +35,8 @@ function CameraView({ ref, facing, onReady, onError, style }: CameraViewProps) {
         ref={cameraRef}
         facing={facing}
         ratio="4:3"
+        // Otherwise an iPhone with rotation lock saves a landscape photo on its side.
+        responsiveOrientationWhenOrientationLocked
         onCameraReady={onReady}
         onMountError={onError}
         style={styles.preview}
