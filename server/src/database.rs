@@ -1,4 +1,4 @@
-//! The PostgreSQL connection pool.
+//! The PostgreSQL connection pool, and array parameters.
 
 use std::time::Duration;
 
@@ -30,4 +30,9 @@ pub async fn connect_and_migrate(options: PgConnectOptions) -> anyhow::Result<Pg
         .await
         .context("cannot migrate the database")?;
     Ok(pool)
+}
+
+/// Returns one value per row, to bind as an array parameter.
+pub fn collect_column<Row, T>(rows: &[Row], get_value: impl Fn(&Row) -> T) -> Vec<T> {
+    rows.iter().map(get_value).collect()
 }

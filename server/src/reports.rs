@@ -11,7 +11,7 @@ use crate::{
     error::{ApiError, ApiResult},
     extract::JsonBody,
     state::AppState,
-    validation::validate_text,
+    validation::{ensure_other_user, validate_text},
 };
 
 const MAX_REASON_LENGTH: usize = 500;
@@ -38,9 +38,7 @@ async fn create_report(
     user: AuthenticatedUser,
     JsonBody(request): JsonBody<CreateReportRequest>,
 ) -> ApiResult<StatusCode> {
-    if request.user_id == user.id {
-        return Err(ApiError::invalid_field("userId", "must not be the caller"));
-    }
+    ensure_other_user(user.id, request.user_id)?;
     // Line breaks become spaces, because the operator's listing has one line per report.
     let reason = request
         .reason

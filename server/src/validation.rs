@@ -3,6 +3,7 @@
 use std::{fmt::Display, ops::RangeInclusive};
 
 use chrono::{DateTime, Datelike, Utc};
+use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
 
@@ -49,6 +50,16 @@ pub fn normalize_email(email: &str) -> ApiResult<String> {
         ));
     }
     Ok(email)
+}
+
+pub fn ensure_other_user(caller_id: Uuid, user_id: Uuid) -> ApiResult<()> {
+    if user_id == caller_id {
+        return Err(ApiError::invalid_field(
+            "userId",
+            "must not be the caller's ID",
+        ));
+    }
+    Ok(())
 }
 
 /// Refuses NaN too.

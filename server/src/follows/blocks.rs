@@ -1,13 +1,14 @@
 use axum::{Json, extract::State, http::StatusCode};
 use uuid::Uuid;
 
-use super::{delete_follows_between, ensure_other_user};
+use super::delete_follows_between;
 use crate::{
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
     extract::Path,
     state::AppState,
     users::{UserSummary, begin_with_caller_and_user_locks, fetch_user_summaries},
+    validation::ensure_other_user,
 };
 
 /// List the users whom the caller has blocked.

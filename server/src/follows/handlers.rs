@@ -3,13 +3,14 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{delete_follows_between, ensure_other_user};
+use super::delete_follows_between;
 use crate::{
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
     extract::Path,
     state::AppState,
     users::{UserSummary, begin_with_caller_and_user_locks, fetch_user_summaries},
+    validation::ensure_other_user,
 };
 
 /// Each list is ordered by name. A friend is in both.

@@ -7,10 +7,7 @@ use sqlx::PgExecutor;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::state::AppState;
 
 pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -19,16 +16,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(handlers::remove_follower))
         .routes(routes!(blocks::list_blocks))
         .routes(routes!(blocks::block_user, blocks::unblock_user))
-}
-
-fn ensure_other_user(caller_id: Uuid, user_id: Uuid) -> ApiResult<()> {
-    if user_id == caller_id {
-        return Err(ApiError::invalid_field(
-            "userId",
-            "must not be the caller's ID",
-        ));
-    }
-    Ok(())
 }
 
 async fn delete_follows_between(

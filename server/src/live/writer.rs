@@ -15,6 +15,7 @@ use uuid::Uuid;
 
 use super::update::PositionUpdate;
 use crate::{
+    database::collect_column,
     error::{ApiError, ApiResult},
     sport::Sport,
 };
@@ -124,8 +125,4 @@ pub(super) async fn write_positions(
     )
     .fetch_all(executor)
     .await
-}
-
-fn collect_column<T>(updates: &[&PositionUpdate], get_value: fn(&PositionUpdate) -> T) -> Vec<T> {
-    updates.iter().map(|update| get_value(update)).collect()
 }

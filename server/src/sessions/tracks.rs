@@ -4,6 +4,7 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use crate::{
+    database::collect_column,
     error::{ApiError, ApiResult},
     statistics::TrackPoint,
 };
@@ -30,10 +31,6 @@ pub async fn insert_track(
     .execute(executor)
     .await?;
     Ok(())
-}
-
-fn collect_column<T>(points: &[TrackPoint], get_value: impl Fn(&TrackPoint) -> T) -> Vec<T> {
-    points.iter().map(get_value).collect()
 }
 
 pub async fn fetch_track(
