@@ -53,13 +53,16 @@ pub async fn start_or_resume_session(
     )
     .execute(&mut *connection)
     .await?;
-    open_position(connection, update).await?;
+    upsert_position(connection, update).await?;
     writer::write_positions(connection, &[update]).await?;
     Ok(())
 }
 
-/// Provides and locks the row that `write_positions` completes.
-async fn open_position(connection: &mut PgConnection, update: &PositionUpdate) -> sqlx::Result<()> {
+/// Creates or locks the row that `write_positions` completes.
+async fn upsert_position(
+    connection: &mut PgConnection,
+    update: &PositionUpdate,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO live_positions (user_id, session_id, sport, started_at, updated_at, lat, lon)
          VALUES ($1, $2, $3, $4, $5, $6, $7)
@@ -117,7 +120,7 @@ pub async fn end_session(
     delete_position_if_ended_and_ok(connection, user_id).await
 }
 
-/// Ends for good the sessions that `token_id` started, or all of the user's if it is `None`.
+/// Permanently ends the sessions that `token_id` started, or all of the user's if it is `None`.
 pub async fn end_sessions_of_token(
     connection: &mut PgConnection,
     user_id: Uuid,

@@ -1,4 +1,4 @@
-//! `GET /live`: the snapshot nominates riders, then PostgreSQL returns what the viewer may see.
+//! `GET /live`: the snapshot selects candidates, then PostgreSQL returns what the viewer may see.
 
 use std::cmp::Ordering;
 
@@ -96,7 +96,7 @@ struct Rank {
     user_id: Uuid,
 }
 
-/// The user ID breaks ties, so that the same riders make the limit in consecutive polls.
+/// The user ID breaks ties, so that the same riders are within the limit in consecutive polls.
 fn compare_ranks(left: &Rank, right: &Rank) -> Ordering {
     (right.is_live.cmp(&left.is_live))
         .then(right.sort_value.total_cmp(&left.sort_value))

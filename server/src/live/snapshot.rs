@@ -1,6 +1,6 @@
 //! A per-replica copy of the values that `GET /live` filters and sorts by.
 //!
-//! It only nominates riders. What a response contains is read from PostgreSQL per request, so a
+//! It only selects candidates. What a response contains is read from PostgreSQL per request, so a
 //! stale snapshot never shows a position that the viewer may no longer see.
 
 use std::{

@@ -133,7 +133,7 @@ async fn every_invalid_link_gets_the_same_404(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn switching_public_follow_off_revokes_the_link_for_good(pool: PgPool) {
+async fn switching_public_follow_off_revokes_the_link_permanently(pool: PgPool) {
     let (app, rider, link) = create_rider_with_link(pool).await;
 
     rider

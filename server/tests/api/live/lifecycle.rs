@@ -28,7 +28,7 @@ async fn delayed_position_does_not_revive_an_ended_session(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn end_that_overtakes_the_first_position_still_applies(pool: PgPool) {
+async fn end_that_arrives_before_the_first_position_still_applies(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let session = LiveSession::new(&rider);
@@ -81,7 +81,7 @@ async fn live_resumes_within_a_session_with_a_new_track(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn delayed_end_spares_a_resumed_session(pool: PgPool) {
+async fn delayed_end_keeps_a_resumed_session(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let session = LiveSession::start(&rider).await;
@@ -93,7 +93,7 @@ async fn delayed_end_spares_a_resumed_session(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn delayed_end_spares_another_session(pool: PgPool) {
+async fn delayed_end_keeps_another_session(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let current_session = LiveSession::start(&rider).await;
@@ -175,7 +175,7 @@ async fn replaced_session_stays_refused_after_the_later_one_ends(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn logout_ends_the_session_of_its_token_for_good(pool: PgPool) {
+async fn logout_ends_the_session_of_its_token_permanently(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let next_login = app.add_device(&rider).await;
@@ -192,7 +192,7 @@ async fn logout_ends_the_session_of_its_token_for_good(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn logout_on_another_phone_spares_the_session(pool: PgPool) {
+async fn logout_on_another_phone_keeps_the_session(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     LiveSession::start(&rider).await;

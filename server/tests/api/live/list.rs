@@ -145,7 +145,7 @@ async fn following_scope_keeps_the_viewer_and_followed_riders(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn followed_rider_makes_the_limit_without_a_sort(pool: PgPool) {
+async fn followed_rider_is_within_the_limit_without_a_sort(pool: PgPool) {
     let app = TestApp::new(pool);
     let viewer = app.create_user("Viewer").await;
     for _ in 0..5 {

@@ -109,7 +109,7 @@ fn generate_value() -> impl Strategy<Value = Value> {
     ]
 }
 
-fn sample<T>(runner: &mut TestRunner, strategy: impl Strategy<Value = T>) -> T {
+fn generate_sample<T>(runner: &mut TestRunner, strategy: impl Strategy<Value = T>) -> T {
     strategy.new_tree(runner).unwrap().current()
 }
 
@@ -141,7 +141,7 @@ async fn no_random_combination_of_values_gives_a_server_error(pool: PgPool) {
             continue;
         }
         for _ in 0..RANDOM_CASE_COUNT {
-            let edits = sample(
+            let edits = generate_sample(
                 &mut runner,
                 vec((select(pointers.clone()), generate_value()), 1..4),
             );
@@ -161,8 +161,8 @@ async fn no_malformed_or_oversized_body_gives_a_server_error(pool: PgPool) {
         let json = input["body"].to_string().into_bytes();
         let bodies = [
             Vec::new(),
-            json[..sample(&mut runner, 0..json.len())].to_vec(),
-            sample(&mut runner, vec(any::<u8>(), 1..200)),
+            json[..generate_sample(&mut runner, 0..json.len())].to_vec(),
+            generate_sample(&mut runner, vec(any::<u8>(), 1..200)),
             br#"{"lat": 1e999, "title": "\ud800"}"#.to_vec(),
             vec![b'['; 10_000],
             vec![b' '; 11 << 20],
