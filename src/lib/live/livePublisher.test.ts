@@ -194,6 +194,34 @@ describe('the end of live', () => {
     expect(getStoredLive()).toBeUndefined();
   });
 
+  it('arrives later when storage was full and the phone offline', async () => {
+    const ride = await startLiveRide();
+    await emitFixes(ride.device, 1);
+    const allowWrites = await blockWrites(ride.device);
+    setNetworkOnline(ride, false);
+    await expect(ride.services.livePublisher.disableLive()).rejects.toThrow();
+
+    await allowWrites();
+    setNetworkOnline(ride, true);
+
+    await waitUntil(() => expect(ride.getStoredLive()).toBeUndefined());
+  });
+
+  it('outlasts a relaunch when storage was full and has been freed', async () => {
+    const ride = await startLiveRide();
+    await emitFixes(ride.device, 1);
+    const allowWrites = await blockWrites(ride.device);
+    await ride.services.livePublisher.disableLive();
+    await allowWrites();
+    await emitFixes(ride.device, 1);
+    void ride.killAfterSteps(0);
+
+    await launchProcess(ride.device);
+    await emitFixes(ride.device, 1);
+
+    expect(listSequenceNumbers(ride)).toEqual([0]);
+  });
+
   it('allows Live to be switched on again in the same session', async () => {
     const { auth, device, services, getStoredLive } = await startLiveRide();
     await emitFixes(device, 1);

@@ -26,6 +26,8 @@ export const LIVE_RESOURCE = 'live';
 /** `connecting` until the first position has been attempted. */
 export type LiveConnection = 'connecting' | 'connected' | 'paused';
 
+type EnqueueRequest = (transaction: SqlExecutor) => Promise<void>;
+
 interface LivePublisherDependencies {
   database: Database;
   requestQueue: RequestQueue;
@@ -43,6 +45,8 @@ export class LivePublisher {
   readonly connection = new ObservableValue<LiveConnection>('connecting');
   private readonly statusRequest: RequestType<SetRiderStatusRequest>;
   private readonly endRequest: RequestType<LiveEnd>;
+  /** One entry per change to `state` that SQLite has not accepted yet. */
+  private readonly unstoredChanges: { enqueueRequest?: EnqueueRequest }[] = [];
 
   constructor(private readonly dependencies: LivePublisherDependencies) {
     this.statusRequest = dependencies.requestQueue.defineRequest({
@@ -65,6 +69,7 @@ export class LivePublisher {
   async enableLive(userId: string): Promise<void> {
     const sessionId = this.dependencies.recording.get()?.session.id;
     if (!sessionId) return;
+    await this.storeChanges();
     const previous = this.findLiveSession(sessionId) ?? createLiveSession(userId, sessionId);
     if (previous.isReplaced) return;
 
@@ -141,6 +146,22 @@ export class LivePublisher {
     await this.sendNewestPosition(liveSession.ownerId, liveSession.sessionId).catch(reportFailure);
   }
 
+  /** Stores the state with the requests that announce it. After a failure the next call retries. */
+  async storeChanges(): Promise<void> {
+    const changes = this.unstoredChanges.splice(0);
+    const liveSession = this.state.get();
+    if (!liveSession || changes.length === 0) return;
+    try {
+      await this.dependencies.database.runTransaction(async (transaction) => {
+        await writeLiveSession(transaction, liveSession);
+        for (const { enqueueRequest } of changes) await enqueueRequest?.(transaction);
+      });
+    } catch (error) {
+      this.unstoredChanges.unshift(...changes);
+      throw error;
+    }
+  }
+
   private findLiveSession(sessionId: string): LiveSession | null {
     const liveSession = this.state.get();
     return liveSession?.sessionId === sessionId ? liveSession : null;
@@ -210,17 +231,14 @@ export class LivePublisher {
   private async updateLiveSession(
     sessionId: string,
     changes: Partial<LiveSession>,
-    enqueueRequest?: (transaction: SqlExecutor) => Promise<void>,
+    enqueueRequest?: EnqueueRequest,
   ): Promise<boolean> {
     const current = this.findLiveSession(sessionId);
     if (!current) return false;
-    const liveSession = { ...current, ...changes };
-    this.state.set(liveSession);
+    this.state.set({ ...current, ...changes });
+    this.unstoredChanges.push({ enqueueRequest });
     try {
-      await this.dependencies.database.runTransaction(async (transaction) => {
-        await writeLiveSession(transaction, liveSession);
-        await enqueueRequest?.(transaction);
-      });
+      await this.storeChanges();
       return true;
     } catch (error) {
       this.dependencies.reportFailure(error);

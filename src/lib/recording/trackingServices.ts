@@ -87,6 +87,8 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
 
   /** The position waits for other requests only while a pending restriction holds it back. */
   async function sendLiveUpdates(): Promise<void> {
+    // The first failure has been reported, and a full disk must not stop Live.
+    await livePublisher.storeChanges().catch(() => undefined);
     const isRestricted = await settings.hasPendingRestriction();
     if (isRestricted) await requestQueue.flushUrgent();
     await livePublisher.publishNewestPosition();
