@@ -4,7 +4,7 @@ export const PRIVACY_TOPICS = [
     icon: 'phone-portrait-outline',
     title: 'On your phone',
     paragraphs: [
-      'Your tracks and photos stay on this phone until you switch Live on or press Upload. As a guest, nothing you record reaches our server.',
+      'Your tracks and photos stay on this phone until you switch Live on or press Upload. As a guest, nothing you record reaches our server. If you back up an iPhone, the backup includes them.',
       'Gustline uses your location in the background only while you record.',
     ],
   },
@@ -13,8 +13,8 @@ export const PRIVACY_TOPICS = [
     title: 'When you go live',
     paragraphs: [
       'Live is off at the start of every session. Once it is on, riders with an account see your name, position, statistics and track. You can limit this to friends: riders you follow who follow you back.',
-      'Friends, and anyone with your follow link, also see your battery level and status.',
-      'Stop removes your position. If your phone goes silent instead, others see it for 10 minutes, and friends and your link for 24 hours, so that they can find you. They also keep it if you stop while asking for a pickup or help. You can erase it in Settings.',
+      'If you switch the follow link on, anyone who has it sees the same without an account, even when you limit Live to friends. Friends and the link also see your battery level and status.',
+      'Stop removes your position as soon as your phone can reach our server with Gustline open. Until then, or if your phone goes silent, others see it for 10 minutes, and friends and your link for 24 hours, so that they can find you. They also keep it if you stop while asking for a pickup or help. You can erase it in Settings.',
     ],
   },
   {
@@ -38,7 +38,7 @@ export const PRIVACY_TOPICS = [
     icon: 'globe-outline',
     title: 'Other companies',
     paragraphs: [
-      'Google draws the maps, so it learns which area you look at. Bugsnag receives a technical report when the app fails, without your position, name or sign-in. There are no ads and no advertising trackers.',
+      'Google draws the maps, so it learns which area you look at. Bugsnag receives a technical report when the app fails, with your phone’s model and a random ID, but without your position, name or sign-in. There are no ads and no advertising trackers.',
     ],
   },
 ] as const;
