@@ -53,6 +53,13 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-console': 'error',
+      // Metro does not remove unused code: import zod/mini, date-fns/format and single icon sets.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        'zod',
+        'date-fns',
+        '@expo/vector-icons',
+      ],
       'import/no-restricted-paths': [
         'error',
         {

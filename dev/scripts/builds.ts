@@ -17,7 +17,8 @@ function runCommand(command: string, args: string[], env: Record<string, string>
 export function buildServer(): string {
   if (process.env.SERVER_BINARY) return process.env.SERVER_BINARY;
   const manifestArgs = ['--manifest-path', 'server/Cargo.toml'];
-  runCommand('cargo', ['build', '--bin', 'gustline-server', ...manifestArgs]);
+  // With --examples the dependencies get the features of a test build, so both share their output.
+  runCommand('cargo', ['build', '--bins', '--examples', ...manifestArgs]);
   const metadata = execFileSync(
     'cargo',
     ['metadata', '--no-deps', '--format-version=1', ...manifestArgs],

@@ -1,4 +1,6 @@
-import { format, isSameDay, isSameYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { StyleSheet, View } from 'react-native';
 
 import { SPORTS } from '@/constants/sports';

@@ -10,7 +10,7 @@ import { ASSISTANCE_LABELS, joinDetails } from '@/lib/riders/riderText';
 
 export const ASSISTANCE_STYLES = {
   needs_help: { fill: 'rescue', onFill: 'onRescue', text: 'danger', icon: 'alert-circle' },
-  needs_pickup: { fill: 'warning', onFill: 'canvas', text: 'warning', icon: 'hand-left' },
+  needs_pickup: { fill: 'warning', onFill: 'canvas', text: 'warning', icon: 'car' },
 } satisfies Record<
   AssistanceStatus,
   { fill: ColorRole; onFill: ColorRole; text: ColorRole; icon: IconName }

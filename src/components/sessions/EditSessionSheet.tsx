@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { spacing, touchTargets } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';

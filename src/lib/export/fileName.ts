@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 /** At up to 4 bytes each, the name stays below the usual limit of 255 bytes. */
 const MAX_TITLE_CHARACTER_COUNT = 40;

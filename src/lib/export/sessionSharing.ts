@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { formatDecimalCoordinate, formatDegreeMinuteCoordinate } from '@/utils/coordinateFormat';
 import type { TrackPoint } from '@/utils/trackPoint';

@@ -19,8 +19,8 @@ import { PhotoTransfer } from './photoTransfer';
 import { UploadAttempts } from './uploadAttempts';
 import { isTooLongToUpload, isTooShortToUpload, refreshUploadStatus } from './uploadStatus';
 
-/** Enough for a 10-hour track at about 70 kbit/s. */
-const SESSION_TIMEOUT_MS = 120_000;
+/** The server's own limit: enough for a 10-hour track at about 30 kbit/s. */
+const SESSION_TIMEOUT_MS = 300_000;
 
 export type UploadStartResult = 'started' | 'too_short' | 'too_long' | 'sign_in_required';
 
