@@ -64,7 +64,7 @@ function ConfirmStep({ email, onRestart }: { email: string; onRestart(): void })
 
   return (
     <AuthLayout
-      title="Check your e-mail"
+      title="Check your inbox"
       subtitle={`If ${email} has an account, a code is on its way.`}
     >
       <FormField

@@ -8,9 +8,10 @@ interface AppTextProps extends TextProps {
   color?: ColorRole;
 }
 
-// Numerals are large already, and labels share their narrow column.
+// Numerals and titles are large already, and labels share their narrow column.
 function getMaxFontScale(variant: TextVariant): number {
   if (variant.startsWith('numeral')) return 1.15;
+  if (variant === 'title') return 1.6;
   return variant === 'label' ? 1.3 : 2;
 }
 

@@ -14,6 +14,9 @@ const TONES = {
   danger: { background: 'dangerSurface', content: 'danger', icon: 'alert-circle-outline' },
 } satisfies Record<string, { background: ColorRole; content: ColorRole; icon: IconName }>;
 
+/** A banner does not scroll, so it must leave room for the screen below it. */
+const MAX_FONT_SCALE = 1.4;
+
 interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: IconName;
@@ -34,9 +37,14 @@ export function Banner({ tone = 'warning', icon, title, message, action, style }
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon ?? toneIcon} size={20} color={content} />
-      <AppText variant="caption" color={content} style={styles.text}>
+      <AppText
+        variant="caption"
+        color={content}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.text}
+      >
         {title !== undefined && (
-          <AppText variant="captionStrong" color={content}>
+          <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>
         )}
@@ -45,7 +53,12 @@ export function Banner({ tone = 'warning', icon, title, message, action, style }
       </AppText>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="captionStrong" color={content} style={styles.actionLabel}>
+          <AppText
+            variant="captionStrong"
+            color={content}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </AppText>
         </Touchable>

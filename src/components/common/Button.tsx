@@ -50,7 +50,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <AppText variant="bodyStrong" color={content} style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={content}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

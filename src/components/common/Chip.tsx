@@ -27,7 +27,13 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps) {
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <AppText variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -45,20 +45,22 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={color}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" color={color} style={styles.shrinking}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="secondaryText" numberOfLines={1} style={styles.shrinking}>
+              {value}
+            </AppText>
+          )}
+        </View>
         {description !== undefined && (
           <AppText variant="caption" color="secondaryText">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" numberOfLines={1} style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing ?? indicator}
     </>
   );
@@ -88,5 +90,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%' },
+  // A value that does not fit beside the title moves below it.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  shrinking: { flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ import { systemService } from './system';
 export function createPhoneDevice(): DeviceServices {
   const { apiUrl, bugsnagApiKey, hasMapsKey } = readBuildConfig();
   // The network comes first, because Bugsnag subscribes to NetInfo when it starts.
-  const network = createNetworkService(apiUrl);
+  const network = createNetworkService(apiUrl, lifecycleService);
   const crashReporter = createCrashReporter(bugsnagApiKey);
 
   return {
