@@ -19,7 +19,7 @@ function findChromium() {
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   use: {
@@ -41,7 +41,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'benchmarks', testDir: 'dev/bench', testMatch: '*.spec.ts' },
+    { name: 'benchmarks', testDir: 'dev/bench', testMatch: '*.spec.ts', workers: 1 },
     { name: 'journeys', testDir: 'e2e', testMatch: '*.spec.ts' },
     {
       name: 'screenshots',

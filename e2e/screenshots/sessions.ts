@@ -56,7 +56,9 @@ defineScene('sessions-delete', async ({ launchApp, createUser, captureState }) =
   await expect(page.getByText('1 change waiting to be sent')).toBeVisible();
   await captureState(page, 'sessions-list-offline');
 
-  const row = await page.getByRole('button', { name: /^Harbour runs/ }).boundingBox();
+  const rowLocator = page.getByRole('button', { name: /^Harbour runs/ });
+  await rowLocator.scrollIntoViewIfNeeded();
+  const row = await rowLocator.boundingBox();
   await page.mouse.move(row.x + row.width - 20, row.y + 20);
   await page.mouse.down();
   await page.mouse.move(row.x + row.width - 160, row.y + 20, { steps: 12 });

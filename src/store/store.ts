@@ -24,6 +24,8 @@ export function createAppStore(services: AppServices) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware, localApi.middleware),
+    // The default waits for an animation frame, and a backgrounded app draws none.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   mirrorServices(services, store.dispatch);
