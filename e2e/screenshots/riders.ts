@@ -251,7 +251,10 @@ const ACCOUNT_SCREENS = [
   { name: 'live-map', path: '/live-map' },
   { name: 'live-list', path: '/live-list' },
   { name: 'friends', path: '/friends' },
+  { name: 'friends-blocked', path: '/settings/blocked' },
   { name: 'rider', path: `/rider/${RIDER_ID}` },
+  { name: 'navigate', path: `/rider/${RIDER_ID}/navigate` },
+  { name: 'compare', path: `/rider/${RIDER_ID}/compare` },
 ];
 
 for (const { name, path } of ACCOUNT_SCREENS) {

@@ -1,6 +1,11 @@
 import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
-import { textStyles, type ColorRole, type TextVariant } from '@/constants/theme';
+import {
+  NARROW_WINDOW_WIDTH_PT,
+  textStyles,
+  type ColorRole,
+  type TextVariant,
+} from '@/constants/theme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { formatMeasurement, UNKNOWN_VALUE, type Quantity } from '@/utils/units';
 
@@ -31,15 +36,18 @@ export function MeasurementText({
 }: MeasurementTextProps) {
   const measurement = formatMeasurement(quantity, value, useUnitPreferences(), { isCompact });
   const hasUnit = measurement.unit !== '' && measurement.value !== UNKNOWN_VALUE;
+  const { fontScale, width } = useWindowDimensions();
+  // A narrow window has no room to enlarge three values in a row.
+  const maxFontScale = width < NARROW_WINDOW_WIDTH_PT ? 1 : 1.15;
   // The nested unit must not make the line taller than that of a value without one.
-  const fontScale = Math.max(1, useWindowDimensions().fontScale);
-  const maxHeight = Math.ceil(textStyles[variant].lineHeight * fontScale) + 1;
+  const maxHeight = Math.ceil(textStyles[variant].lineHeight * Math.max(1, fontScale)) + 1;
   return (
     <AppText
       variant={variant}
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={maxFontScale}
       style={[{ maxHeight }, style]}
     >
       {measurement.value}
@@ -47,7 +55,7 @@ export function MeasurementText({
         <AppText
           variant={LARGE_VARIANTS.includes(variant) ? 'unitLarge' : 'unit'}
           color="secondaryText"
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {` ${measurement.unit}`}
         </AppText>

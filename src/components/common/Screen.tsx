@@ -26,7 +26,13 @@ interface ScreenProps {
 }
 
 /** The root of every screen past sign-in. It reserves the top inset; content keeps the bottom one. */
-export function Screen({ title, navigation = 'back', actions, hasRecordingBar = true, children }: ScreenProps) {
+export function Screen({
+  title,
+  navigation = 'back',
+  actions,
+  hasRecordingBar = true,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -33,7 +33,7 @@ export function SportGrid({ selectedSport, onSelect }: SportGridProps) {
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'onAccent' : 'text'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               style={styles.label}
             >
               {SPORTS[sport].label}

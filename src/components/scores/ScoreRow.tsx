@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { HighScoreEntry } from '@/api/generated';
 import { DISCIPLINES } from '@/constants/disciplines';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
-import { spacing, type ColorRole } from '@/constants/theme';
+import { NARROW_WINDOW_WIDTH_PT, spacing, type ColorRole } from '@/constants/theme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useUserId } from '@/hooks/useUserId';
 import { formatMeasurement, formatNumber, joinMeasurement } from '@/utils/units';
@@ -29,6 +29,7 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
   const isOwn = useUserId() === entry.userId;
   const { quantity } = METRICS[DISCIPLINES[entry.discipline].metric];
   const value = joinMeasurement(formatMeasurement(quantity, entry.value, useUnitPreferences()));
+  const hasRoomForAvatar = useWindowDimensions().width >= NARROW_WINDOW_WIDTH_PT;
   const name = isOwn ? 'You' : entry.displayName;
   // The server stops counting at 10,000.
   const rank = entry.rank === null ? '10k+' : formatNumber(entry.rank);
@@ -48,14 +49,25 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
       >
         {rank}
       </AppText>
-      <Avatar name={entry.displayName} />
+      {hasRoomForAvatar && <Avatar name={entry.displayName} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={isOwn ? 'accent' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="bodyStrong"
+          color={isOwn ? 'accent' : 'text'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+        >
           {name}
         </AppText>
         <View style={styles.detail}>
           <SportIcon sport={entry.sport} size={15} color="secondaryText" />
-          <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.text}
+          >
             {isPinned ? `Your best · ${date}` : date}
           </AppText>
         </View>

@@ -57,7 +57,7 @@ export function UploadButton({ session, onPress }: { session: LocalSession; onPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   status: {
     flex: 1,
     minHeight: 52,
