@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { RecordingBar } from '../track/RecordingBar';
+import { UnsentStatusBanner } from '../track/UnsentStatusBanner';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { Banner } from './Banner';
@@ -20,8 +21,8 @@ interface ScreenProps {
   navigation?: 'menu' | 'back';
   /** Header buttons before the sport chip, such as `<RescueButton variant="plain" />`. */
   actions?: ReactNode;
-  /** False on Track, which shows the recording itself. */
-  hasRecordingBar?: boolean;
+  /** Track shows the recording and the rider's status itself. */
+  isTrackScreen?: boolean;
   children: ReactNode;
 }
 
@@ -30,7 +31,7 @@ export function Screen({
   title,
   navigation = 'back',
   actions,
-  hasRecordingBar = true,
+  isTrackScreen = false,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -51,7 +52,8 @@ export function Screen({
         {actions}
         <SportChip />
       </View>
-      {hasRecordingBar && <RecordingBar />}
+      {!isTrackScreen && <RecordingBar />}
+      {!isTrackScreen && <UnsentStatusBanner />}
       <SignInAgainBanner />
       {children}
     </View>

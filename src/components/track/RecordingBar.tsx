@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useElapsedTime } from '@/hooks/useElapsedTime';
 import { useRecordingValues } from '@/hooks/useRecordingValues';
+import { useReturnToTrack } from '@/hooks/useReturnToTrack';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { RootState } from '@/store/store';
 import {
@@ -36,14 +36,10 @@ function selectAppearance(state: RootState) {
 /** The running session on other screens: its time and speed, and the way back to Track. */
 export function RecordingBar() {
   const styles = useStyles();
-  const router = useRouter();
+  const returnToTrack = useReturnToTrack();
   const appearance = useAppSelector(selectAppearance);
   if (!appearance) return null;
 
-  const returnToTrack = () => {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
-  };
   const { label, icon, color } = appearance;
   return (
     <Touchable aria-label={`${label}. Back to Track`} onPress={returnToTrack} style={styles.target}>

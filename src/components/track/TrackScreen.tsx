@@ -59,7 +59,7 @@ export function TrackScreen() {
   if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
 
   return (
-    <Screen title="Track" navigation="menu" hasRecordingBar={false}>
+    <Screen title="Track" navigation="menu" isTrackScreen>
       <View style={styles.body}>
         <View style={StyleSheet.absoluteFill}>
           <TrackMap

@@ -133,6 +133,19 @@ describe('rider status', () => {
     expect(app.getStoredLive().position.riderStatus).toBe('needs_help');
   });
 
+  it('says on Session Detail that the status has not been sent', async () => {
+    setNetworkOnline(await renderLiveTrack(), false);
+    await pressControl("Your status: I'm OK");
+    await pressControl('Need a pickup', 'radio');
+    await pressControl('Close');
+
+    await pressControl('Stop');
+    await pressControl('Keep my position visible');
+    await pressControl('Save');
+
+    expect(await screen.findByText(/not sent yet\. Keep Gustline open/)).toBeVisible();
+  });
+
   it('says that no rescue service is alerted, and opens the dialler', async () => {
     const { device } = await renderLiveTrack();
     await pressControl("Your status: I'm OK");
