@@ -13,6 +13,12 @@ use tracing_subscriber::EnvFilter;
 #[global_allocator]
 static ALLOCATOR: tikv_jemallocator::Jemalloc = tikv_jemallocator::Jemalloc;
 
+/// With one arena, any thread reuses the photo buffers that another has freed. Unused pages
+/// return to the system after 1 s instead of 10 s.
+// SAFETY: jemalloc declares this symbol as a pointer to a NUL-terminated string.
+#[unsafe(export_name = "_rjem_malloc_conf")]
+static ALLOCATOR_OPTIONS: &[u8; 30] = b"narenas:1,dirty_decay_ms:1000\0";
+
 #[derive(Parser)]
 #[command(version, about)]
 struct Cli {

@@ -9,14 +9,18 @@ use object_store::{
     GetResultPayload, ObjectStore, ObjectStoreExt, PutPayload, RetryConfig, aws::AmazonS3Builder,
     local::LocalFileSystem, path::Path, prefix::PrefixStore,
 };
-use tokio::sync::Semaphore;
+use tokio::sync::{Semaphore, SemaphorePermit};
 use tokio_util::io::ReaderStream;
 use url::Url;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ErrorCode};
 
-const MAX_CONCURRENT_ASSEMBLY_COUNT: usize = 4;
+const MAX_CONCURRENT_STAGING_COUNT: usize = 2;
+/// The total size of the photos that are assembled at once. A larger photo is assembled alone.
+const ASSEMBLY_BUDGET_BYTE_COUNT: u32 = 16 * 1024 * 1024;
+/// Each assembly also takes a database connection, so at most four run at once.
+const MIN_ASSEMBLY_BYTE_COUNT: u32 = ASSEMBLY_BUDGET_BYTE_COUNT / 4;
 /// The app retries too, so a request need not wait for the default of 3 minutes.
 const RETRY_TIMEOUT: Duration = Duration::from_secs(10);
 /// `object_store` would read a file in pieces of 8 KiB, each on a blocking thread.
@@ -24,8 +28,8 @@ const FILE_BUFFER_BYTE_COUNT: usize = 256 * 1024;
 
 pub struct PhotoStore {
     objects: Box<dyn ObjectStore>,
-    /// Bounds the memory and the database connections that assembling photos takes.
-    pub(super) assembly_semaphore: Semaphore,
+    staging_semaphore: Semaphore,
+    assembly_semaphore: Semaphore,
 }
 
 impl PhotoStore {
@@ -36,8 +40,24 @@ impl PhotoStore {
         };
         Ok(Self {
             objects: objects.context("MEDIA_URL is invalid")?,
-            assembly_semaphore: Semaphore::new(MAX_CONCURRENT_ASSEMBLY_COUNT),
+            staging_semaphore: Semaphore::new(MAX_CONCURRENT_STAGING_COUNT),
+            assembly_semaphore: Semaphore::new(ASSEMBLY_BUDGET_BYTE_COUNT as usize),
         })
+    }
+
+    /// Keeps chunks from taking the database connections that live requests need.
+    pub(super) async fn acquire_staging_permit(&self) -> anyhow::Result<SemaphorePermit<'_>> {
+        Ok(self.staging_semaphore.acquire().await?)
+    }
+
+    /// Bounds the memory that whole photos take.
+    pub(super) async fn acquire_assembly_permit(
+        &self,
+        byte_count: i32,
+    ) -> anyhow::Result<SemaphorePermit<'_>> {
+        let permit_count =
+            u32::try_from(byte_count)?.clamp(MIN_ASSEMBLY_BYTE_COUNT, ASSEMBLY_BUDGET_BYTE_COUNT);
+        Ok(self.assembly_semaphore.acquire_many(permit_count).await?)
     }
 
     pub async fn put_object(&self, object_id: Uuid, data: PutPayload) -> object_store::Result<()> {

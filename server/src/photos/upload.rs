@@ -85,6 +85,7 @@ pub async fn append_photo_chunk(
     let is_accepted = if chunk.is_empty() {
         true
     } else if new_offset < upload.byte_count {
+        let _permit = state.photo_store.acquire_staging_permit().await?;
         staging::stage_chunk(&state.pool, &upload, &chunk).await?
     } else {
         store_photo(&state, &upload, chunk).await?
@@ -97,11 +98,10 @@ pub async fn append_photo_chunk(
 
 /// Returns false when another request has advanced or deleted the upload meanwhile.
 async fn store_photo(state: &AppState, upload: &Upload, last_chunk: Bytes) -> ApiResult<bool> {
-    let semaphore = &state.photo_store.assembly_semaphore;
-    let _permit = semaphore
-        .acquire()
-        .await
-        .context("the semaphore is closed")?;
+    let _permit = state
+        .photo_store
+        .acquire_assembly_permit(upload.byte_count)
+        .await?;
     let Some(chunks) = staging::fetch_chunks(&state.pool, upload).await? else {
         return Ok(false);
     };
