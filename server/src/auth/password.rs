@@ -7,7 +7,7 @@ use argon2::{
     password_hash::{PasswordHasher as _, PasswordVerifier, phc::PasswordHash},
 };
 use sqlx::PgConnection;
-use tokio::sync::Semaphore;
+use tokio::sync::{Semaphore, oneshot};
 use uuid::Uuid;
 
 use super::token;
@@ -15,6 +15,9 @@ use crate::{
     error::{ApiError, ApiResult, ErrorCode},
     state::AppState,
 };
+
+/// On Linux this applies to one thread, which then gets a quarter of a contended core.
+const HASH_NICE_INCREMENT: i32 = 5;
 
 /// Hashes one password at a time. A hash takes a core and 19 MiB, so a burst of logins would
 /// otherwise starve the live requests.
@@ -55,12 +58,17 @@ impl PasswordHasher {
         task: impl FnOnce() -> anyhow::Result<T> + Send + 'static,
     ) -> anyhow::Result<T> {
         let permit = Arc::clone(&self.semaphore).acquire_owned().await?;
-        // The task owns the permit, because it keeps running when the client disconnects.
-        tokio::task::spawn_blocking(move || {
+        let (sender, receiver) = oneshot::channel();
+        // Not `spawn_blocking`, whose threads are reused and could not regain their priority.
+        std::thread::Builder::new().spawn(move || {
+            // The thread owns the permit, because it keeps running when the client disconnects.
             let _permit = permit;
-            task()
-        })
-        .await?
+            if let Err(error) = rustix::process::nice(HASH_NICE_INCREMENT) {
+                tracing::warn!(%error, "cannot lower the priority of the hashing thread");
+            }
+            let _ = sender.send(task());
+        })?;
+        receiver.await?
     }
 }
 
