@@ -9,7 +9,12 @@ export class ApiClient {
   private readonly http: AxiosInstance;
 
   constructor(apiUrl: string) {
-    this.http = axios.create({ baseURL: apiUrl, timeout: DEFAULT_TIMEOUT_MS });
+    this.http = axios.create({
+      baseURL: apiUrl,
+      timeout: DEFAULT_TIMEOUT_MS,
+      // The server ignores Accept, and axios's default value is 5 % of a live rider's mobile data.
+      headers: { Accept: false },
+    });
   }
 
   /** Rejects with an ApiError. For a user's requests, call `Account.sendRequest`. */

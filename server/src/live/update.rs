@@ -21,7 +21,7 @@ const MAX_FIX_AGE_S: f64 = 86_400.0;
 // Further digits are noise that every viewer would pay for as mobile data.
 const COORDINATE_DECIMAL_COUNT: i32 = 6;
 const SPEED_DECIMAL_COUNT: i32 = 2;
-const LENGTH_DECIMAL_COUNT: i32 = 1;
+const ALTITUDE_DECIMAL_COUNT: i32 = 1;
 
 /// Names ending in `Ms` are in metres per second.
 #[derive(Deserialize, ToSchema)]
@@ -113,15 +113,11 @@ fn normalize_optional(
 }
 
 fn normalize_length(field: &str, length_m: f64) -> ApiResult<f64> {
-    validate_range(
-        field,
-        round_to_decimals(length_m, LENGTH_DECIMAL_COUNT),
-        0.0..=MAX_LENGTH_M,
-    )
+    validate_range(field, round_to_decimals(length_m, 0), 0.0..=MAX_LENGTH_M)
 }
 
 fn normalize_altitude(field: &str, altitude_m: f64) -> ApiResult<f64> {
-    let altitude_m = round_to_decimals(altitude_m, LENGTH_DECIMAL_COUNT);
+    let altitude_m = round_to_decimals(altitude_m, ALTITUDE_DECIMAL_COUNT);
     validate_range(field, altitude_m, -MAX_LENGTH_M..=MAX_LENGTH_M)
 }
 

@@ -13,7 +13,8 @@ export interface PositionSnapshot extends Omit<
 const MAX_FIX_AGE_S = 86_400;
 // Further digits would only cost mobile data.
 const COORDINATE_DECIMAL_COUNT = 6;
-const VALUE_DECIMAL_COUNT = 2;
+const SPEED_DECIMAL_COUNT = 2;
+const DEFAULT_DECIMAL_COUNT = 1;
 
 export function getSequenceNumber({ statistics }: Recording): number {
   return Math.max(0, statistics.pointCount - 1);
@@ -50,10 +51,14 @@ export function createPublishRequest(
   batteryPct: number | null,
 ): PublishLivePositionRequest {
   const fixAgeS = Math.min(MAX_FIX_AGE_S, Math.max(0, (timeMs - timestampMs) / 1000));
-  const entries = Object.entries({ ...position, fixAgeS, batteryPct }).map(([key, value]) => {
-    const isCoordinate = key === 'lat' || key === 'lon';
-    const decimalCount = isCoordinate ? COORDINATE_DECIMAL_COUNT : VALUE_DECIMAL_COUNT;
-    return [key, typeof value === 'number' ? Number(value.toFixed(decimalCount)) : value];
-  });
+  const entries = Object.entries({ ...position, fixAgeS, batteryPct }).map(([key, value]) => [
+    key,
+    typeof value === 'number' ? Number(value.toFixed(getDecimalCount(key))) : value,
+  ]);
   return Object.fromEntries(entries) as PublishLivePositionRequest;
+}
+
+function getDecimalCount(key: string): number {
+  if (key === 'lat' || key === 'lon') return COORDINATE_DECIMAL_COUNT;
+  return key.endsWith('Ms') ? SPEED_DECIMAL_COUNT : DEFAULT_DECIMAL_COUNT;
 }

@@ -76,14 +76,15 @@ async fn unknown_values_replace_known_ones(pool: PgPool) {
 async fn rounds_values_to_their_useful_precision(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
-    let values = json!({ "lat": 46.123_456_789, "speedMs": 9.876_54, "altM": 430.26 });
+    let values =
+        json!({ "lat": 46.123_456_789, "speedMs": 9.876_54, "altM": 430.26, "distanceM": 1200.6 });
 
     LiveSession::start_with(&rider, values).await;
 
     let position = &rider.fetch_own_detail().await["position"];
     assert_eq!(
-        [&position["lat"], &position["speedMs"], &position["altM"]],
-        [46.123_457, 9.88, 430.3]
+        ["lat", "speedMs", "altM", "distanceM"].map(|field| &position[field]),
+        [46.123_457, 9.88, 430.3, 1201.0]
     );
 }
 
