@@ -56,7 +56,7 @@ pub async fn enforce_timeout(
 }
 
 /// Keeps positions and tokens out of the HTTP caches of phones and proxies.
-pub async fn forbid_caching_by_default(mut response: Response) -> Response {
+pub async fn forbid_caching_by_default<B>(mut response: Response<B>) -> Response<B> {
     let headers = response.headers_mut();
     if headers.contains_key(header::CONTENT_TYPE) {
         headers

@@ -60,12 +60,15 @@ pub fn build_router(state: AppState) -> Router {
                 "the route does not support this method",
             )
         })
-        .layer(CatchPanicLayer::custom(|_| {
-            ApiError::from(anyhow::anyhow!("the handler panicked")).into_response()
-        }))
-        .layer(map_response(middleware::forbid_caching_by_default))
-        .layer(CompressionLayer::new())
-        .layer(from_fn(middleware::log_request));
+        // Outermost first. Each call of `layer` would add a boxed service that every request clones.
+        .layer((
+            from_fn(middleware::log_request),
+            CompressionLayer::new(),
+            map_response(middleware::forbid_caching_by_default),
+            CatchPanicLayer::custom(|_| {
+                ApiError::from(anyhow::anyhow!("the handler panicked")).into_response()
+            }),
+        ));
     // The layer adds headers to every response, which riders pay for as mobile data.
     if !state.config.cors_origins.is_empty() {
         router = router.layer(middleware::build_cors_layer(&state.config.cors_origins));

@@ -70,7 +70,7 @@ pub async fn fetch_visible_positions(
 ) -> sqlx::Result<Vec<LivePosition>> {
     sqlx::query_as!(
         LivePosition,
-        r#"WITH friends (id) AS (
+        r#"WITH friends (id) AS MATERIALIZED (
                SELECT $1::uuid
                UNION
                (SELECT followee_id FROM follows WHERE follower_id = $1

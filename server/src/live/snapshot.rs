@@ -4,7 +4,7 @@
 //! stale snapshot never shows a position that the viewer may no longer see.
 
 use std::{
-    sync::Arc,
+    sync::{Arc, PoisonError, RwLock},
     time::{Duration, Instant},
 };
 
@@ -14,7 +14,10 @@ use uuid::Uuid;
 
 use super::{MAX_LIVE_AGE, get_server_time, position::LivePosition};
 
-const MAX_SNAPSHOT_AGE: Duration = Duration::from_secs(1);
+/// The first request past this age loads a new snapshot.
+const RELOAD_AGE: Duration = Duration::from_secs(1);
+/// Up to this age, the other requests use the old snapshot instead of waiting for that load.
+const MAX_STALE_AGE: Duration = Duration::from_secs(2);
 /// A smaller snapshot loads in about a millisecond, so it is loaded anew for every request.
 pub const MIN_REUSED_RIDER_COUNT: usize = 500;
 
@@ -49,20 +52,11 @@ struct Snapshot {
     riders: Arc<Vec<RiderMetrics>>,
 }
 
-impl Snapshot {
-    fn can_serve(&self, requested_at: Instant) -> bool {
-        let is_reused = self.riders.len() >= MIN_REUSED_RIDER_COUNT;
-        let max_age = if is_reused {
-            MAX_SNAPSHOT_AGE
-        } else {
-            Duration::ZERO
-        };
-        requested_at <= self.load_started_at + max_age
-    }
-}
-
 #[derive(Default)]
-pub struct SnapshotCache(Mutex<Option<Snapshot>>);
+pub struct SnapshotCache {
+    snapshot: RwLock<Option<Snapshot>>,
+    load_mutex: Mutex<()>,
+}
 
 impl SnapshotCache {
     /// Returns the live riders that are visible to everyone. Concurrent callers share one load.
@@ -71,20 +65,42 @@ impl SnapshotCache {
         pool: &PgPool,
     ) -> sqlx::Result<Arc<Vec<RiderMetrics>>> {
         let requested_at = Instant::now();
-        let mut cached = self.0.lock().await;
-        if let Some(snapshot) = cached
-            .as_ref()
-            .filter(|snapshot| snapshot.can_serve(requested_at))
-        {
-            return Ok(Arc::clone(&snapshot.riders));
+        let is_loading = self.load_mutex.try_lock().is_err();
+        let max_age = if is_loading {
+            MAX_STALE_AGE
+        } else {
+            RELOAD_AGE
+        };
+        if let Some(riders) = self.find_cached_riders(requested_at, max_age) {
+            return Ok(riders);
+        }
+
+        let _guard = self.load_mutex.lock().await;
+        if let Some(riders) = self.find_cached_riders(requested_at, RELOAD_AGE) {
+            return Ok(riders);
         }
         let load_started_at = Instant::now();
         let riders = Arc::new(fetch_public_riders(pool).await?);
-        *cached = Some(Snapshot {
+        *self
+            .snapshot
+            .write()
+            .unwrap_or_else(PoisonError::into_inner) = Some(Snapshot {
             load_started_at,
             riders: Arc::clone(&riders),
         });
         Ok(riders)
+    }
+
+    fn find_cached_riders(
+        &self,
+        requested_at: Instant,
+        max_age: Duration,
+    ) -> Option<Arc<Vec<RiderMetrics>>> {
+        let guard = self.snapshot.read().unwrap_or_else(PoisonError::into_inner);
+        let snapshot = guard.as_ref()?;
+        let is_reused = snapshot.riders.len() >= MIN_REUSED_RIDER_COUNT;
+        let max_age = if is_reused { max_age } else { Duration::ZERO };
+        (requested_at <= snapshot.load_started_at + max_age).then(|| Arc::clone(&snapshot.riders))
     }
 }
 

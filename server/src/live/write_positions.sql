@@ -50,7 +50,8 @@ WITH input AS (
         battery_pct = accepted.battery_pct
     FROM accepted
     WHERE stored.user_id = accepted.user_id
-    RETURNING accepted.*
+    RETURNING stored.user_id, stored.sequence_number, stored.updated_at, stored.lat, stored.lon,
+        stored.alt_m, stored.speed_ms
 )
 INSERT INTO live_track_points (user_id, sequence_number, t, lat, lon, alt_m, speed_ms)
 SELECT user_id, sequence_number, updated_at, lat, lon, alt_m, speed_ms FROM moved

@@ -8,8 +8,8 @@ use std::{
 
 use sqlx::{PgExecutor, PgPool};
 use tokio::{
-    sync::{mpsc, oneshot},
-    time::{Instant, sleep_until, timeout},
+    sync::{Semaphore, mpsc, oneshot},
+    time::{Instant, timeout, timeout_at},
 };
 use uuid::Uuid;
 
@@ -21,8 +21,12 @@ use crate::{
 };
 
 const MAX_BATCH_SIZE: usize = 256;
-/// Lets a batch fill under moderate load. A position that finds the writer idle does not wait.
-const MIN_BATCH_INTERVAL: Duration = Duration::from_millis(4);
+/// PostgreSQL runs a batch on one core, and leaves that core idle during the commit.
+const MAX_CONCURRENT_BATCH_COUNT: usize = 3;
+/// A smaller batch keeps filling until `FILL_INTERVAL` after the start of the previous one, so a
+/// position that finds the writer idle does not wait.
+const TARGET_BATCH_SIZE: usize = 128;
+const FILL_INTERVAL: Duration = Duration::from_millis(8);
 /// Keeps a connection that hangs, as after a failover, from stopping all later batches.
 const BATCH_TIMEOUT: Duration = Duration::from_secs(10);
 const QUEUE_CAPACITY: usize = 4 * MAX_BATCH_SIZE;
@@ -57,23 +61,43 @@ impl PositionWriter {
 }
 
 async fn process_queue(pool: PgPool, mut queue: mpsc::Receiver<QueuedUpdate>) {
-    let mut batch = Vec::with_capacity(MAX_BATCH_SIZE);
-    while queue.recv_many(&mut batch, MAX_BATCH_SIZE).await > 0 {
-        let next_batch_at = Instant::now() + MIN_BATCH_INTERVAL;
-        match write_first_update_per_user(&pool, &batch).await {
-            Ok(mut written_user_ids) => {
-                for QueuedUpdate { update, reply } in batch.drain(..) {
-                    // Sending fails only when the client has disconnected.
-                    let _ = reply.send(written_user_ids.remove(&update.user_id));
-                }
-            }
-            Err(error) => {
-                tracing::error!(%error, batch_size = batch.len(), "cannot write live positions");
-                batch.clear();
+    let semaphore = Arc::new(Semaphore::new(MAX_CONCURRENT_BATCH_COUNT));
+    let mut fill_deadline = Instant::now();
+    while let Ok(permit) = Arc::clone(&semaphore).acquire_owned().await {
+        let mut batch = Vec::new();
+        if queue.recv_many(&mut batch, MAX_BATCH_SIZE).await == 0 {
+            return;
+        }
+        let _ = timeout_at(fill_deadline, fill_batch(&mut queue, &mut batch)).await;
+        fill_deadline = Instant::now() + FILL_INTERVAL;
+        let pool = pool.clone();
+        tokio::spawn(async move {
+            let _permit = permit;
+            process_batch(&pool, batch).await;
+        });
+    }
+}
+
+async fn fill_batch(queue: &mut mpsc::Receiver<QueuedUpdate>, batch: &mut Vec<QueuedUpdate>) {
+    while batch.len() < TARGET_BATCH_SIZE {
+        let free_count = MAX_BATCH_SIZE - batch.len();
+        if queue.recv_many(batch, free_count).await == 0 {
+            return;
+        }
+    }
+}
+
+/// A failed batch drops its reply channels, which fails each of its requests.
+async fn process_batch(pool: &PgPool, batch: Vec<QueuedUpdate>) {
+    match write_first_update_per_user(pool, &batch).await {
+        Ok(mut written_user_ids) => {
+            for QueuedUpdate { update, reply } in batch {
+                // Sending fails only when the client has disconnected.
+                let _ = reply.send(written_user_ids.remove(&update.user_id));
             }
         }
-        if queue.len() < MAX_BATCH_SIZE {
-            sleep_until(next_batch_at).await;
+        Err(error) => {
+            tracing::error!(%error, batch_size = batch.len(), "cannot write live positions");
         }
     }
 }
