@@ -45,7 +45,8 @@ async function openPageWithMapsKey(openPage, user, handleScriptRequest) {
 const getPlainMap = (page) => page.getByRole('img', { name: /^The track/ });
 
 test('draws the rider and the track on Google Maps', async ({ createLiveRider, openPage }) => {
-  const rider = await createLiveRider('Mara', { trackDurationS: 30 });
+  // The next fix lies 5 s of travel ahead. Arriving sooner, it would rightly be taken for a spike.
+  const rider = await createLiveRider('Mara', { trackDurationS: 30, ageS: 5 });
   const page = await openPageWithMapsKey(openPage, rider.user, serveFakeMapsApi);
 
   const { lat, lon } = await rider.publishNextFix();
