@@ -125,6 +125,9 @@ defineScene('track-status-after-stop', async ({ launchApp, createUser, captureSt
   await captureState(page, 'track-status-pending');
   await closeSheet(page);
   await captureState(page, 'track-status-banner');
+  await app.navigateTo('/settings/privacy');
+  await captureState(page, 'track-status-unsent-elsewhere');
+  await pressButton(page, 'View');
 
   await pressButton(page, 'Stop');
   await captureState(page, 'track-status-before-stop');
