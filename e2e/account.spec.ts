@@ -2,8 +2,8 @@ import { readdir } from 'node:fs/promises';
 
 import { TEST_PASSWORD } from '../dev/seed/apiUser';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/trackActions';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('signs up and stays signed in after an offline relaunch', async ({ launchApp }) => {

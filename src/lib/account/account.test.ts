@@ -1,24 +1,15 @@
 import { SEEDED_PASSWORD } from '../../../dev/fake-server/requestBodies';
-import { createTestDevice } from '../../../dev/testing/testDevice';
+import { startPhone } from '../../../dev/testing/sessionFixtures';
 import { signInAs, startTestServer } from '../../../dev/testing/testServer';
-import { createAppServices } from '../appServices';
 import { signIn, signUp } from './accountActions';
 
 const DAY_MS = 24 * 3600 * 1000;
 
-async function launchServices(device) {
-  const services = createAppServices(device);
-  await services.ensureRestored();
-  return services;
-}
-
 async function launchSignedIn() {
   const server = await startTestServer();
-  const device = createTestDevice(server);
   const auth = server.seed.addUser();
-  const services = await launchServices(device);
-  await signInAs(services, auth);
-  return { server, device, auth, services, account: services.account };
+  const services = await startPhone(server, auth);
+  return { server, device: services.device, auth, services, account: services.account };
 }
 
 test('sends no request of one account with the token of another', async () => {
@@ -32,9 +23,9 @@ test('sends no request of one account with the token of another', async () => {
 });
 
 test('stays signed in when the keychain cannot be read', async () => {
-  const { device, auth } = await launchSignedIn();
+  const { server, device, auth } = await launchSignedIn();
   device.secureStorage.isLocked = true;
-  const { account } = await launchServices(device);
+  const { account } = await startPhone(server, null, device);
 
   await expect(account.sendRequestAsCurrentUser({ url: '/me' })).rejects.toThrow();
 
@@ -42,9 +33,9 @@ test('stays signed in when the keychain cannot be read', async () => {
 });
 
 test('asks for sign-in when a restored backup has no token', async () => {
-  const { device } = await launchSignedIn();
+  const { server, device } = await launchSignedIn();
   device.secureStorage.items.clear();
-  const { account } = await launchServices(device);
+  const { account } = await startPhone(server, null, device);
 
   await expect(account.sendRequestAsCurrentUser({ url: '/me' })).rejects.toThrow();
 
@@ -66,7 +57,7 @@ test('revokes the token of an offline sign-out later', async () => {
 test('revokes a token that outlived a reinstallation', async () => {
   const { server, device } = await launchSignedIn();
   device.preferenceStorage.items.clear();
-  const { account } = await launchServices(device);
+  const { account } = await startPhone(server, null, device);
 
   await account.synchronizeTokens();
 
@@ -88,7 +79,7 @@ test.each([
 
 test('gives a new account the units chosen as a guest', async () => {
   const server = await startTestServer();
-  const services = await launchServices(createTestDevice(server));
+  const services = await startPhone(server);
   await services.settings.update({ units: 'imperial' });
 
   await signUp(services, {
