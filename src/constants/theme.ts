@@ -77,6 +77,9 @@ export const fontFamilies = {
 
 const { regular, strong, numeral } = fontFamilies;
 
+/** Numerals are large already, so they follow the system's font scale only this far. */
+export const MAX_NUMERAL_FONT_SCALE = 1.15;
+
 const createNumeralStyle = (fontSize: number, lineHeight: number) => ({
   fontFamily: numeral,
   fontVariant: ['tabular-nums' as const],

@@ -1,6 +1,11 @@
 import { Text, type TextProps } from 'react-native';
 
-import { textStyles, type ColorRole, type TextVariant } from '@/constants/theme';
+import {
+  MAX_NUMERAL_FONT_SCALE,
+  textStyles,
+  type ColorRole,
+  type TextVariant,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -8,9 +13,9 @@ interface AppTextProps extends TextProps {
   color?: ColorRole;
 }
 
-// Numerals and titles are large already, and labels share their narrow column.
+// Titles are large already, and labels share their narrow column.
 function getMaxFontScale(variant: TextVariant): number {
-  if (variant.startsWith('numeral')) return 1.15;
+  if (variant.startsWith('numeral')) return MAX_NUMERAL_FONT_SCALE;
   if (variant === 'title') return 1.6;
   return variant === 'label' ? 1.3 : 2;
 }

@@ -1,6 +1,7 @@
 import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 
 import {
+  MAX_NUMERAL_FONT_SCALE,
   NARROW_WINDOW_WIDTH_PT,
   textStyles,
   type ColorRole,
@@ -38,7 +39,7 @@ export function MeasurementText({
   const hasUnit = measurement.unit !== '' && measurement.value !== UNKNOWN_VALUE;
   const { fontScale, width } = useWindowDimensions();
   // A narrow window has no room to enlarge three values in a row.
-  const maxFontScale = width < NARROW_WINDOW_WIDTH_PT ? 1 : 1.15;
+  const maxFontScale = width < NARROW_WINDOW_WIDTH_PT ? 1 : MAX_NUMERAL_FONT_SCALE;
   // The nested unit must not make the line taller than that of a value without one.
   const maxHeight = Math.ceil(textStyles[variant].lineHeight * Math.max(1, fontScale)) + 1;
   return (

@@ -3,7 +3,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { MAX_NUMERAL_FONT_SCALE, spacing } from '@/constants/theme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { SessionMonth } from '@/lib/sessions/sessionMonths';
 import type { SessionTotals } from '@/lib/sessions/sessionRepository';
@@ -47,7 +47,11 @@ function TotalTile({ label, value, unit }: Measurement & { label: string }) {
     >
       <AppText variant="numeralMedium">
         {value}
-        <AppText variant="unit" color="secondaryText" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant="unit"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_NUMERAL_FONT_SCALE}
+        >
           {` ${unit}`}
         </AppText>
       </AppText>
