@@ -1,20 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const chromiumPath =
-    process.env.CHROMIUM_PATH ||
-    CHROMIUM_NAMES.flatMap((name) =>
-      directories.map((directory) => path.join(directory, name)),
-    ).find(existsSync);
-  if (!chromiumPath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
-  return chromiumPath;
-}
+import { findChromium } from './dev/scripts/chromium';
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',

@@ -1,13 +1,8 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+// Replays each recorded track through the recorder and compares its statistics with the expected ones.
 
-import type { Sport } from '@/api/generated';
-import type { SessionStatistics } from '@/lib/statistics/statisticsAccumulator';
-
+import { runCommand } from '../scripts/runCommand';
+import { listRecordedTracks } from './recordedTracks';
 import { replayFile, STATISTIC_NAMES } from './replayFile';
-import { runCommand } from './runCommand';
-
-type ExpectedResults = Record<string, SessionStatistics & { sport: Sport }>;
 
 const RELATIVE_TOLERANCE = 0.001;
 const ABSOLUTE_TOLERANCE = 0.01;
@@ -19,11 +14,8 @@ function isWithinTolerance(actual: number | null, expected: number | null): bool
 }
 
 runCommand(async () => {
-  const directory = process.env.TRACKS_DIRECTORY ?? '../shared/tracks';
-  const json = await readFile(join(directory, 'expected.json'), 'utf8');
-
-  for (const [fileName, expected] of Object.entries(JSON.parse(json) as ExpectedResults)) {
-    const actual = await replayFile(join(directory, fileName), expected.sport);
+  for (const { fileName, filePath, expected } of listRecordedTracks()) {
+    const actual = await replayFile(filePath, expected.sport);
     const mismatches = STATISTIC_NAMES.filter(
       (name) => !isWithinTolerance(actual[name], expected[name]),
     ).map((name) => `\n  ${name}: expected ${expected[name]}, actual ${actual[name]}`);

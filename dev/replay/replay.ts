@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 
 import { SPORT_IDS } from '@/constants/sports';
 
+import { runCommand } from '../scripts/runCommand';
 import { replayFile, STATISTIC_NAMES } from './replayFile';
-import { runCommand } from './runCommand';
 
 const USAGE = `Usage: npm run --silent replay -- --sport <${SPORT_IDS.join('|')}> FILE.csv`;
 

@@ -1,11 +1,16 @@
 import { execFileSync } from 'node:child_process';
 
 import { PREVIEW_BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { ensureCargoIsInstalled } from './prerequisites';
 
 /** Expo's tools then need no account and no network. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
-function runCommand(command: string, args: string[], env: Record<string, string> = {}): void {
+export function runBuildTool(
+  command: string,
+  args: string[],
+  env: Record<string, string> = {},
+): void {
   execFileSync(command, args, {
     cwd: ROOT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -16,9 +21,10 @@ function runCommand(command: string, args: string[], env: Record<string, string>
 /** Returns the path of the server's binary: `SERVER_BINARY`, or else a fresh debug build. */
 export function buildServer(): string {
   if (process.env.SERVER_BINARY) return process.env.SERVER_BINARY;
+  ensureCargoIsInstalled();
   const manifestArgs = ['--manifest-path', 'server/Cargo.toml'];
   // With --examples the dependencies get the features of a test build, so both share their output.
-  runCommand('cargo', ['build', '--bins', '--examples', ...manifestArgs]);
+  runBuildTool('cargo', ['build', '--bins', '--examples', ...manifestArgs]);
   const metadata = execFileSync(
     'cargo',
     ['metadata', '--no-deps', '--format-version=1', ...manifestArgs],
@@ -33,7 +39,7 @@ export function buildServer(): string {
  */
 export function buildPreview(): void {
   console.log('Building the preview');
-  runCommand(
+  runBuildTool(
     'npx',
     [
       '--workspace=dev',
@@ -48,5 +54,5 @@ export function buildPreview(): void {
 }
 
 export function buildFollowPage(): void {
-  runCommand('npm', ['run', '--silent', 'build:web']);
+  runBuildTool('npm', ['run', '--silent', 'build:web']);
 }

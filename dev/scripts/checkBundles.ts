@@ -1,18 +1,20 @@
 // Exports the iOS and Android bundles, prints their sizes, and fails on anything that must not ship.
-import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { fontFamilies } from '@/constants/theme';
 
 import easConfig from '../../eas.json';
-import { EXPO_ENV } from './builds';
+import { EXPO_ENV, runBuildTool } from './builds';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const OUTPUT_DIRECTORY = path.join(DATA_DIRECTORY, 'bundles');
 const PLATFORMS = ['ios', 'android'] as const;
 const ALLOWED_FONTS = [...Object.values(fontFamilies), 'Ionicons', 'MaterialCommunityIcons'];
 const DEV_ONLY_SOURCE_PATTERN = /^(dev|e2e)\/|^(app|src)\/.*\.test\.tsx?$/;
+// The Hermes compiler's only Linux build is for x64.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+const BUNDLE_FORMAT = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
 
 type Platform = (typeof PLATFORMS)[number];
 
@@ -33,21 +35,18 @@ function formatFileSize(fileName: string): string {
 
 function exportBundles(): void {
   const platformArgs = PLATFORMS.map((platform) => `--platform=${platform}`);
-  execFileSync(
+  runBuildTool(
     'npx',
     [
       'expo',
       'export',
       ...platformArgs,
+      ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
       '--source-maps',
       '--dump-assetmap',
       `--output-dir=${OUTPUT_DIRECTORY}`,
     ],
-    {
-      cwd: ROOT_DIRECTORY,
-      stdio: ['ignore', 'ignore', 'inherit'],
-      env: { ...process.env, ...EXPO_ENV, ...easConfig.build.base.env },
-    },
+    { ...EXPO_ENV, ...easConfig.build.base.env },
   );
 }
 
@@ -63,7 +62,7 @@ function checkBundle(platform: Platform): string[] {
     .map((asset) => ({ ...asset, name: assetMap[path.basename(asset.path)]?.name ?? asset.path }));
 
   console.log(
-    `${platform}: ${formatFileSize(bundle)} of Hermes bytecode from ${sources.length} modules`,
+    `${platform}: ${formatFileSize(bundle)} of ${BUNDLE_FORMAT} from ${sources.length} modules`,
   );
   for (const font of fonts) console.log(`  ${font.name}: ${formatFileSize(font.path)}`);
 

@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
@@ -8,9 +7,10 @@ import concurrently from 'concurrently';
 import { TEST_PASSWORD } from '../seed/apiUser';
 import { seedAndSimulate, TEST_LOGINS } from '../seed/seed';
 import { buildFollowPage, buildServer, EXPO_ENV } from './builds';
-import { createDatabaseIfMissing, DATABASE_URL } from './database';
+import { DATABASE_URL } from './database';
 import { type DeliveredMail, startMailSink } from './mailSink';
 import { DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { ensureDevDatabase } from './prerequisites';
 import { startServer } from './serverProcess';
 
 // The default address lets a phone on the same network reach the server.
@@ -27,18 +27,6 @@ function findPublicUrl(): URL {
   const lanAddress = addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal);
   url.hostname = lanAddress?.address ?? '127.0.0.1';
   return url;
-}
-
-async function checkPrerequisites(): Promise<void> {
-  if (!process.env.SERVER_BINARY && spawnSync('cargo', ['--version']).status !== 0) {
-    throw new Error('cargo was not found: install Rust from https://rustup.rs.');
-  }
-  await createDatabaseIfMissing(DATABASE_URL).catch((error) => {
-    const { host } = new URL(DATABASE_URL);
-    throw new Error(
-      `PostgreSQL at ${host} is not usable (${error.message || error.code}): start it, or set DATABASE_URL.`,
-    );
-  });
 }
 
 async function saveMail({ recipients, source }: DeliveredMail): Promise<void> {
@@ -67,9 +55,9 @@ function startBundlers(apiUrl: string, isOnLan: boolean) {
 }
 
 async function runDevelopmentStack(): Promise<void> {
-  await checkPrerequisites();
-  buildFollowPage();
+  await ensureDevDatabase();
   const binaryPath = buildServer();
+  buildFollowPage();
   const publicUrl = findPublicUrl();
 
   const mailSink = await startMailSink(saveMail);

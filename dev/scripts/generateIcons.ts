@@ -5,6 +5,10 @@ import { chromium } from '@playwright/test';
 
 import { SPEED_COLORS, themes } from '@/constants/theme';
 
+import { findChromium } from './chromium';
+import { ROOT_DIRECTORY } from './paths';
+import { runCommand } from './runCommand';
+
 interface IconDefinition {
   fileName: string;
   sizePx: number;
@@ -66,16 +70,16 @@ function drawIcon({ scale, hasBackground = false, isMonochrome = false }: IconDe
 }
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   for (const icon of ICONS) {
     const page = await browser.newPage({ viewport: { width: icon.sizePx, height: icon.sizePx } });
     await page.setContent(drawIcon(icon));
     await page.screenshot({
-      path: path.join(__dirname, '../../assets', icon.fileName),
+      path: path.join(ROOT_DIRECTORY, 'assets', icon.fileName),
       omitBackground: !icon.hasBackground,
     });
   }
   await browser.close();
 }
 
-void generateIcons();
+runCommand(generateIcons);

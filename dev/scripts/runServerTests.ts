@@ -2,16 +2,17 @@
 
 import { spawnSync } from 'node:child_process';
 
-import { createDatabaseIfMissing, DATABASE_URL } from './database';
+import { DATABASE_URL } from './database';
+import { ensureCargoIsInstalled, ensureDevDatabase } from './prerequisites';
+import { runCommand } from './runCommand';
 
-async function runServerTests(): Promise<void> {
-  await createDatabaseIfMissing(DATABASE_URL);
+runCommand(async () => {
+  ensureCargoIsInstalled();
+  await ensureDevDatabase();
   const { status } = spawnSync(
     'cargo',
     ['test', '--manifest-path', 'server/Cargo.toml', ...process.argv.slice(2)],
     { stdio: 'inherit', env: { ...process.env, DATABASE_URL } },
   );
   process.exitCode = status ?? 1;
-}
-
-void runServerTests();
+});

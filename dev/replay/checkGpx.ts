@@ -3,20 +3,16 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
-import type { Sport } from '@/api/generated';
 import { buildGpxDocument, buildGpxTrack } from '@/lib/export/gpx';
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { parseFixesCsv } from '../scenarios/fixesCsv';
 import { createSampleSession } from '../scenarios/sampleSession';
-
-const tracksDirectory = process.env.TRACKS_DIRECTORY ?? '../shared/tracks';
-const readTrackFile = (fileName: string) =>
-  readFileSync(path.join(tracksDirectory, fileName), 'utf8');
+import { runCommand } from '../scripts/runCommand';
+import { listRecordedTracks } from './recordedTracks';
 
 // gpsbabel prints six decimals of a degree and one of a metre.
 const COORDINATE_TOLERANCE_DEG = 1e-6;
@@ -43,20 +39,24 @@ function isSamePoint(row: Record<string, string | undefined>, point: TrackPoint)
   );
 }
 
-const tracks: Record<string, { sport: Sport; pointCount: number }> = JSON.parse(
-  readTrackFile('expected.json'),
-);
-for (const [fileName, { sport, pointCount }] of Object.entries(tracks)) {
-  const { points } = createSampleSession({ fixes: parseFixesCsv(readTrackFile(fileName)) }, 0);
-  const rows = readWithGpsbabel(
-    buildGpxDocument([buildGpxTrack({ title: 'Wind & <waves>', sport }, points)]),
-  );
+runCommand(async () => {
+  for (const { fileName, filePath, expected } of listRecordedTracks()) {
+    const { sport, pointCount } = expected;
+    const fixes = parseFixesCsv(readFileSync(filePath, 'utf8'));
+    const { points } = createSampleSession({ fixes }, 0);
+    const rows = readWithGpsbabel(
+      buildGpxDocument([buildGpxTrack({ title: 'Wind & <waves>', sport }, points)]),
+    );
 
-  assert.equal(rows.length, pointCount, `${fileName}: point count differs`);
-  points.forEach((point, index) => {
-    const row = rows[index] ?? {};
-    const details = JSON.stringify({ expected: point, actual: row });
-    assert.ok(isSamePoint(row, point), `${fileName}: point at index=${index} differs: ${details}`);
-  });
-  console.log(`${fileName}: ${pointCount} points match`);
-}
+    assert.equal(rows.length, pointCount, `${fileName}: point count differs`);
+    points.forEach((point, index) => {
+      const row = rows[index] ?? {};
+      const details = JSON.stringify({ expected: point, actual: row });
+      assert.ok(
+        isSamePoint(row, point),
+        `${fileName}: point at index=${index} differs: ${details}`,
+      );
+    });
+    console.log(`${fileName}: ${pointCount} points match`);
+  }
+});
