@@ -1,5 +1,3 @@
-export { createSqlConnection } from '../device/sqlConnection';
-
 export class FakeKeyValueStorage {
   items = new Map();
   /** Set to make reads reject, as the keychain of a locked iPhone does. */

@@ -1,5 +1,6 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import { Platform, ReactNativeVersion } from 'react-native';
 
 import { baseApi } from '@/api/baseApi';
 import { createApplication } from '@/application';
@@ -9,6 +10,10 @@ import { createTestDevice } from './testDevice';
 import { signInAs } from './testServer';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The Jest preset reports version 1000.0, for which the drawer loads the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 const stores = [];
 
@@ -61,6 +66,10 @@ export async function pressControl(name, role = 'button') {
 
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function waitUntilTextIsGone(text) {
+  await waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }
 
 export async function openDrawerScreen(name) {

@@ -74,6 +74,4 @@ export async function createRiderScenario() {
 
 export const findButton = (name) => screen.findByRole('button', { name });
 
-export const waitUntilGone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
-
 export const getMapProps = () => screen.getByTestId('map').props;

@@ -9,7 +9,8 @@ import {
   FakeLifecycleService,
   FakeNetworkService,
 } from '../device/fakeSensors';
-import { createSqlConnection, FakeFileService, FakeKeyValueStorage } from './fakeStorage';
+import { createSqlConnection } from '../device/sqlConnection';
+import { FakeFileService, FakeKeyValueStorage } from './fakeStorage';
 import { FakeCameraService, FakeMapView } from './fakeViews';
 
 const createAsyncMock = (result?: unknown) => jest.fn(async () => result);

@@ -55,17 +55,17 @@ export async function startLiveRide() {
   const server = await startTestServer();
   const auth = server.seed.addUser();
   const device = createTestDevice(server);
-  const process = await launchProcess(device);
-  const { services } = process;
+  const appProcess = await launchProcess(device);
+  const { services } = appProcess;
   await services.ensureRestored();
   await signInAs(services, auth);
   await startRecording(services);
   await services.livePublisher.enableLive(auth.user.id);
-  // Lets the attempt that follows switching on finish, so that tests start from rest.
+  // Lets the attempt that follows switching on finish, so that no request is in flight.
   await services.requestQueue.flushAll();
 
   return {
-    ...process,
+    ...appProcess,
     server,
     device,
     auth,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from './renderApp';
-import { emitFixes, waitUntil } from './testRide';
+import { emitFixes } from './testRide';
 import { startTestServer } from './testServer';
 
 export async function pressStart() {
@@ -30,8 +30,4 @@ export async function renderLiveTrack(settings = {}) {
   await goLive();
   await emitFixes(app.device, 1);
   return app;
-}
-
-export async function waitUntilTextIsGone(text) {
-  await waitUntil(() => expect(screen.queryByText(text)).toBeNull());
 }

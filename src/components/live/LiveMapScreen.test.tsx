@@ -2,14 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { computeDistanceM } from '@/utils/geodesy';
 
-import { openDrawerScreen, pressControl, renderApp } from '../../../dev/testing/renderApp';
-import { LAKE } from '../../../dev/testing/riderFixtures';
 import {
-  createRiderScenario,
-  findButton,
-  getMapProps,
-  waitUntilGone,
-} from '../../../dev/testing/riderScenario';
+  openDrawerScreen,
+  pressControl,
+  renderApp,
+  waitUntilTextIsGone,
+} from '../../../dev/testing/renderApp';
+import { LAKE } from '../../../dev/testing/riderFixtures';
+import { createRiderScenario, findButton, getMapProps } from '../../../dev/testing/riderScenario';
 import { setNetworkOnline } from '../../../dev/testing/testServer';
 
 const PATH = '/live-map';
@@ -237,7 +237,7 @@ describe('Centre on me', () => {
     await screen.findByText(/^Allow location to see yourself on the map/);
     await pressControl('Allow');
 
-    await waitUntilGone(/^Allow location/);
+    await waitUntilTextIsGone(/^Allow location/);
     expect(scenario.device.location.access.permission).toBe('foreground');
   });
 });

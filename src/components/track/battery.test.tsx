@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../../../dev/testing/renderApp';
+import { renderApp, waitUntilTextIsGone } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { emitFixes, waitUntil } from '../../../dev/testing/testRide';
-import { pressStart, waitUntilTextIsGone } from '../../../dev/testing/trackScreen';
+import { pressStart } from '../../../dev/testing/trackScreen';
 
 function renderAtLevel(levelPct) {
   const device = createTestDevice();

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp, waitUntilTextIsGone } from '../../../dev/testing/renderApp';
 import { emitFixes, waitUntil } from '../../../dev/testing/testRide';
 import { setNetworkOnline, startTestServer } from '../../../dev/testing/testServer';
 import {
@@ -10,7 +10,6 @@ import {
   pressStart,
   renderLiveTrack,
   renderSignedInTrack,
-  waitUntilTextIsGone,
 } from '../../../dev/testing/trackScreen';
 
 const findToggle = (state) => screen.findByRole('switch', { name: 'Live', ...state });

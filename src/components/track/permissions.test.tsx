@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp, waitUntilTextIsGone } from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
-import { pressStart, waitUntilTextIsGone } from '../../../dev/testing/trackScreen';
+import { pressStart } from '../../../dev/testing/trackScreen';
 
 function renderWithAccess(permission, areServicesEnabled = true) {
   const device = createTestDevice();

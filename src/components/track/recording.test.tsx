@@ -5,11 +5,16 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { startRecording } from '@/lib/recording/recordingActions';
 import { getSession } from '@/lib/sessions/sessionRepository';
 
-import { openDrawerScreen, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  openDrawerScreen,
+  pressControl,
+  renderApp,
+  waitUntilTextIsGone,
+} from '../../../dev/testing/renderApp';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { launchProcess } from '../../../dev/testing/testProcess';
 import { blockWrites, emitFixes, waitUntil } from '../../../dev/testing/testRide';
-import { pressStart, waitUntilTextIsGone } from '../../../dev/testing/trackScreen';
+import { pressStart } from '../../../dev/testing/trackScreen';
 import * as appTextModule from '../common/AppText';
 
 async function renderRecording(fixCount = 3, options = {}) {
