@@ -1,4 +1,4 @@
-// Valid request bodies, for the seeder and the contract tests.
+// Valid request bodies, for the seeds and the contract tests.
 import { randomUUID } from 'node:crypto';
 
 import type { CreateSessionRequest, PublishLivePositionRequest, Sport } from '@/api/generated';
@@ -48,6 +48,10 @@ export interface SessionBodyOptions {
   points?: TrackPoint[];
 }
 
+export function toApiPoint({ timestampMs, lat, lon, altM, accuracyM, speedMs }: TrackPoint) {
+  return { t: formatTime(timestampMs), lat, lon, altM, accuracyM, speedMs };
+}
+
 export function createSessionBody(options: SessionBodyOptions): CreateSessionRequest {
   const {
     startedAtMs,
@@ -72,13 +76,6 @@ export function createSessionBody(options: SessionBodyOptions): CreateSessionReq
     startedAt: formatTime(points[0]?.timestampMs ?? startedAtMs),
     endedAt: formatTime(points.at(-1)?.timestampMs ?? startedAtMs),
     live: false,
-    points: points.map(({ timestampMs, lat, lon, altM, accuracyM, speedMs }) => ({
-      t: formatTime(timestampMs),
-      lat,
-      lon,
-      altM,
-      accuracyM,
-      speedMs,
-    })),
+    points: points.map(toApiPoint),
   };
 }

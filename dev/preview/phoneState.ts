@@ -3,7 +3,7 @@ import { useSyncExternalStore } from 'react';
 import type { Unsubscribe } from '@/device/deviceServices';
 import { offsetCoordinate } from '@/utils/geodesy';
 import type { ReadonlyObservable } from '@/utils/observableValue';
-import type { Fix } from '@/utils/trackPoint';
+import type { Fix, TrackPoint } from '@/utils/trackPoint';
 
 import { DEFAULT_SETTINGS, type PreviewSettings, SETTINGS_STORAGE_KEY } from './settings';
 import { createLocalStorageValue } from './localStorageValue';
@@ -52,7 +52,7 @@ export function logEvent(kind: PhoneEvent['kind'], text: string, fileUris: strin
 }
 
 /** Moves the map's coast so that a track at sea level lies on water and any other on land. */
-export function moveCoastToTrack(fixes: readonly Fix[]): void {
+export function moveCoastToTrack(fixes: readonly TrackPoint[]): void {
   const isOnWater = fixes.every((fix) => (fix.altM ?? 0) < MAX_WATER_ALTITUDE_M);
   const sortedFixes = [...fixes].sort((first, second) => first.lat - second.lat);
   const edgeFix = sortedFixes.at(isOnWater ? -1 : 0);

@@ -1,6 +1,6 @@
 import type { Sport } from '@/api/generated';
 import { SPORTS } from '@/constants/sports';
-import { shouldKeepFix } from '@/lib/statistics/pointFilter';
+import { selectPoints } from '@/lib/statistics/pointFilter';
 import type { Fix } from '@/utils/trackPoint';
 
 import { generateFixes, type ScenarioName, SCENARIOS } from './scenarios';
@@ -26,15 +26,11 @@ export function createSampleSession(options: SampleSessionOptions, currentTimeMs
   const { startTimeMs = currentTimeMs - (durationS + 600) * 1000 } = options;
   const fixes = options.fixes ?? generateFixes(scenario, { startTimeMs, durationS, seed });
   const startedAtMs = fixes[0]?.timestampMs ?? startTimeMs;
-  const points: Fix[] = [];
-  for (const fix of fixes) {
-    if (shouldKeepFix(fix, points.at(-1) ?? null, startedAtMs)) points.push(fix);
-  }
   return {
     sport,
     title: options.title ?? `${SPORTS[sport].label} session`,
     startedAtMs,
     endedAtMs: fixes.at(-1)?.timestampMs ?? startTimeMs,
-    points,
+    points: selectPoints(fixes, null, startedAtMs),
   };
 }

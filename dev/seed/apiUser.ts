@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import axios, { type AxiosInstance } from 'axios';
 
 import type { AuthResponse, Session, UpdateMeRequest, User } from '@/api/generated';
 
+import { createSessionBody } from '../fake-server/requestBodies';
 import { createSampleSession, type SampleSessionOptions } from '../scenarios/sampleSession';
 
 export const TEST_PASSWORD = 'ride-the-gust';
-
-const toIsoTime = (timeMs: number) => new Date(timeMs).toISOString();
 
 /** A user who acts through the HTTP API, for the seed and for browser tests. */
 export class ApiUser {
@@ -56,22 +53,7 @@ export class ApiUser {
   }
 
   async uploadSession(options: SampleSessionOptions = {}): Promise<Session> {
-    const { sport, title, startedAtMs, endedAtMs, points } = createSampleSession(
-      options,
-      Date.now(),
-    );
-    const { data } = await this.http.post<Session>('/sessions', {
-      id: randomUUID(),
-      sport,
-      title,
-      startedAt: toIsoTime(startedAtMs),
-      endedAt: toIsoTime(endedAtMs),
-      live: false,
-      points: points.map(({ timestampMs, courseDeg: _courseDeg, ...values }) => ({
-        t: toIsoTime(timestampMs),
-        ...values,
-      })),
-    });
-    return data;
+    const body = createSessionBody(createSampleSession(options, Date.now()));
+    return (await this.http.post<Session>('/sessions', body)).data;
   }
 }

@@ -7,7 +7,7 @@ import type {
 } from '@/api/generated';
 import { toLocalPoint } from '@/lib/sessions/sessionConversion';
 import { createThumbnailPolyline } from '@/lib/sessions/thumbnailPolyline';
-import { shouldKeepFix } from '@/lib/statistics/pointFilter';
+import { selectPoints } from '@/lib/statistics/pointFilter';
 import { computeStatistics } from '@/lib/statistics/statisticsAccumulator';
 import type { TrackPoint } from '@/utils/trackPoint';
 
@@ -21,6 +21,7 @@ import {
   type OperationRequest,
   type Reply,
 } from '../operation';
+import { toApiPoint } from '../requestBodies';
 import type { PhotoRow, SessionRow, Tables } from '../tables';
 
 const MIN_DURATION_S = 60;
@@ -56,17 +57,13 @@ function toSession(tables: Tables, row: SessionRow): Session {
 
 /** Returns the points that the statistics rules keep. */
 function validatePoints({ startedAt, endedAt, points }: CreateSessionRequest): TrackPoint[] {
-  const keptPoints: TrackPoint[] = [];
+  const fixes = points.map(toLocalPoint);
   let previousTimeMs = Date.parse(startedAt);
-  for (const point of points.map(toLocalPoint)) {
-    validateField(
-      'points',
-      point.timestampMs >= previousTimeMs && point.timestampMs <= Date.parse(endedAt),
-    );
-    previousTimeMs = point.timestampMs;
-    if (shouldKeepFix(point, keptPoints.at(-1) ?? null, Date.parse(startedAt)))
-      keptPoints.push(point);
+  for (const { timestampMs } of fixes) {
+    validateField('points', timestampMs >= previousTimeMs && timestampMs <= Date.parse(endedAt));
+    previousTimeMs = timestampMs;
   }
+  const keptPoints = selectPoints(fixes, null, Date.parse(startedAt));
   if (keptPoints.length < MIN_POINT_COUNT) throw new Refusal(422, 'session_too_short', 'points');
   return keptPoints;
 }
@@ -129,10 +126,7 @@ export const sessionHandlers = {
     return {
       body: {
         ...toSession(request.tables, row),
-        points: row.points.map(({ timestampMs, ...values }) => ({
-          t: formatTime(timestampMs),
-          ...values,
-        })),
+        points: row.points.map(toApiPoint),
         photos: listPhotos(request.tables, row),
       },
     };

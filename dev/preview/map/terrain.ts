@@ -1,7 +1,7 @@
 import { createPathData, type ScreenPoint } from './viewport';
 
 /** The map's rectangle in metres from the coast origin. Every shape is a function of those. */
-export interface TerrainWindow {
+export interface TerrainExtent {
   westM: number;
   northM: number;
   metresPerPoint: number;
@@ -31,57 +31,57 @@ function listMultiples(start: number, end: number, step: number): number[] {
   return Array.from({ length }, (_, index) => (firstIndex + index) * step);
 }
 
-function toScreen(window: TerrainWindow, eastM: number, northM: number): ScreenPoint {
-  const { westM, metresPerPoint } = window;
-  return { x: (eastM - westM) / metresPerPoint, y: (window.northM - northM) / metresPerPoint };
+function toScreen(extent: TerrainExtent, eastM: number, northM: number): ScreenPoint {
+  const { westM, metresPerPoint } = extent;
+  return { x: (eastM - westM) / metresPerPoint, y: (extent.northM - northM) / metresPerPoint };
 }
 
 // Samples lie on a grid that is fixed to the ground, so that shapes do not shimmer while panning.
-function listGridLines(window: TerrainWindow, stepM: number, marginM = 0) {
-  const { westM, northM, metresPerPoint, width, height } = window;
+function listGridLines(extent: TerrainExtent, stepM: number, marginM = 0) {
+  const { westM, northM, metresPerPoint, width, height } = extent;
   return {
     eastingsM: listMultiples(westM - marginM, westM + width * metresPerPoint + marginM, stepM),
     northingsM: listMultiples(northM - height * metresPerPoint - marginM, northM + marginM, stepM),
   };
 }
 
-const listSamples = (window: TerrainWindow) =>
-  listGridLines(window, roundUpToPowerOfTwo(CURVE_STEP_PT * window.metresPerPoint));
+const listSamples = (extent: TerrainExtent) =>
+  listGridLines(extent, roundUpToPowerOfTwo(CURVE_STEP_PT * extent.metresPerPoint));
 
 function traceCoast(
-  window: TerrainWindow,
+  extent: TerrainExtent,
   inlandM: number,
   skippedWaveCount: number,
 ): ScreenPoint[] {
   const waves = COAST_WAVES.slice(skippedWaveCount);
-  return listSamples(window).eastingsM.map((eastM) =>
-    toScreen(window, eastM, COAST_NORTH_M + inlandM + sumWaves(waves, eastM)),
+  return listSamples(extent).eastingsM.map((eastM) =>
+    toScreen(extent, eastM, COAST_NORTH_M + inlandM + sumWaves(waves, eastM)),
   );
 }
 
-export function createWaterPath(window: TerrainWindow): string {
-  const coast = traceCoast(window, 0, 0).map(({ x, y }) => ({ x, y: Math.max(-20, y) }));
-  const bottomY = Math.max(window.height + 20, ...coast.map(({ y }) => y));
+export function createWaterPath(extent: TerrainExtent): string {
+  const coast = traceCoast(extent, 0, 0).map(({ x, y }) => ({ x, y: Math.max(-20, y) }));
+  const bottomY = Math.max(extent.height + 20, ...coast.map(({ y }) => y));
   return `${createPathData(coast)}V${bottomY}H-20Z`;
 }
 
-export function createRoadPath(window: TerrainWindow): string {
-  if (window.metresPerPoint > MAX_ROAD_METRES_PER_POINT) return '';
-  const samples = listSamples(window);
-  const roads = listGridLines(window, ROAD_SPACING_M, ROAD_SPACING_M);
+export function createRoadPath(extent: TerrainExtent): string {
+  if (extent.metresPerPoint > MAX_ROAD_METRES_PER_POINT) return '';
+  const samples = listSamples(extent);
+  const roads = listGridLines(extent, ROAD_SPACING_M, ROAD_SPACING_M);
   const northboundRoads = roads.eastingsM.map((roadM) =>
     samples.northingsM.map((northM) =>
-      toScreen(window, roadM + 500 + sumWaves(ROAD_WAVES, northM + roadM * 7), northM),
+      toScreen(extent, roadM + 500 + sumWaves(ROAD_WAVES, northM + roadM * 7), northM),
     ),
   );
   const eastboundRoads = roads.northingsM
     .filter((roadM) => roadM % (2 * ROAD_SPACING_M) !== 0)
     .map((roadM) =>
       samples.eastingsM.map((eastM) =>
-        toScreen(window, eastM, roadM + 900 + sumWaves(ROAD_WAVES, eastM + roadM * 5)),
+        toScreen(extent, eastM, roadM + 900 + sumWaves(ROAD_WAVES, eastM + roadM * 5)),
       ),
     );
-  return [traceCoast(window, 230, 2), ...northboundRoads, ...eastboundRoads]
+  return [traceCoast(extent, 230, 2), ...northboundRoads, ...eastboundRoads]
     .map(createPathData)
     .join('');
 }
@@ -116,14 +116,14 @@ function traceTriangle(corners: HeightSample[]): string {
   return pathData;
 }
 
-export function createContourPath(window: TerrainWindow): string {
-  const { eastingsM, northingsM } = listSamples(window);
-  const intervalM = roundUpToPowerOfTwo(26 * window.metresPerPoint);
+export function createContourPath(extent: TerrainExtent): string {
+  const { eastingsM, northingsM } = listSamples(extent);
+  const intervalM = roundUpToPowerOfTwo(26 * extent.metresPerPoint);
   // Like a real map, a wider view leaves out the smaller hills.
   const hillLengthsM = HILL_LENGTHS_M.filter((lengthM) => lengthM > intervalM / 2).slice(0, 3);
   const rows = northingsM.map((northM) =>
     eastingsM.map((eastM) => ({
-      ...toScreen(window, eastM, northM),
+      ...toScreen(extent, eastM, northM),
       level: computeHeightM(hillLengthsM, eastM, northM) / intervalM,
     })),
   );

@@ -9,7 +9,7 @@ export function hasValidCoordinate({ lat, lon }: TrackPoint): boolean {
 }
 
 /** Whether `fix` becomes the next point of a session whose latest point is `lastPoint`. */
-export function shouldKeepFix(
+function shouldKeepFix(
   fix: TrackPoint,
   lastPoint: TrackPoint | null,
   startedAtMs: number,
