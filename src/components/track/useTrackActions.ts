@@ -6,7 +6,12 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useUserId } from '@/hooks/useUserId';
 import { findLocationProblem } from '@/lib/recording/locationMonitor';
-import { discardRecording, saveRecording, startRecording } from '@/lib/recording/recordingActions';
+import {
+  continueRecording,
+  discardRecording,
+  saveRecording,
+  startRecording,
+} from '@/lib/recording/recordingActions';
 import {
   selectIsInterrupted,
   selectIsLive,
@@ -21,7 +26,7 @@ export type TrackActions = ReturnType<typeof useTrackActions>;
 /** Track's commands, and the dialog step that each leads to. */
 export function useTrackActions() {
   const services = useServices();
-  const { device, livePublisher, locationMonitor, preferences, recorder } = services;
+  const { device, livePublisher, locationMonitor, preferences } = services;
   const router = useRouter();
   const showToast = useToast();
   const userId = useUserId();
@@ -75,7 +80,7 @@ export function useTrackActions() {
 
   function continueSession(): void {
     runWithLocation(continueSession, async () => {
-      await recorder.continueRecording();
+      await continueRecording(services);
       setDialog(null);
     });
   }

@@ -11,12 +11,15 @@ import { createThumbnailPolyline } from '../sessions/thumbnailPolyline';
 import { insertTrackPoints, listRecordedPoints } from '../sessions/trackPointRepository';
 import { selectPoints } from '../statistics/pointFilter';
 import type { Database } from '../storage/database';
+import { isClockSetBack, shiftSessionTimes } from './clockSetback';
 import { createDefaultTitle } from './defaultTitle';
 import { getLastActivityMs, type Recording } from './recording';
 import { RecordingBuffer } from './recordingBuffer';
 
 /** After a longer gap the phone may be at home, so the recording waits for the user's choice. */
 const MAX_GAP_MS = 30 * 60_000;
+/** The true interval across a clock change is unknown, so it counts as one sampling interval. */
+const SETBACK_GAP_MS = 5000;
 
 /** SQLITE_FULL is the user's to resolve, and no fault of the app. */
 const isStorageFullError = (error: unknown) => String(error).includes('disk is full');
@@ -79,6 +82,7 @@ export class Recorder {
    */
   addFixes(fixes: readonly Fix[], { isLive = false } = {}): Promise<number> {
     return this.runExclusive(async () => {
+      await this.followClockSetback(fixes);
       const { buffer } = this;
       const longestGapMs = this.advanceLastActivity(fixes);
       if (buffer && isLive && longestGapMs > MAX_GAP_MS) {
@@ -111,17 +115,18 @@ export class Recorder {
     });
   }
 
-  /** Recomputes the statistics once, since the limits depend on the sport. */
+  /**
+   * Recomputes the statistics once, since the limits depend on the sport. An interrupted session
+   * keeps its sport: a choice made hours later is meant for the next session.
+   */
   changeSport(sport: Sport): Promise<void> {
     return this.runExclusive(async () => {
       const { buffer } = this;
-      if (!buffer || buffer.session.sport === sport) return;
+      if (!buffer || buffer.isInterrupted || buffer.session.sport === sport) return;
       const session = { ...buffer.session, sport };
       const title = createDefaultTitle(sport, session.startedAtMs);
       const points = await this.writeSession(buffer, () => ({ sport, title }));
-      const changedBuffer = new RecordingBuffer(session, points);
-      changedBuffer.isInterrupted = buffer.isInterrupted;
-      this.setBuffer(changedBuffer);
+      this.setBuffer(new RecordingBuffer(session, points));
     });
   }
 
@@ -168,10 +173,31 @@ export class Recorder {
       const points = await listRecordedPoints(database, id);
       const buffer = new RecordingBuffer({ id, sport, startedAtMs }, points);
       this.lastActivityMs = getLastActivityMs(buffer.createSnapshot());
-      buffer.isInterrupted = device.clock.getTimeMs() - this.lastActivityMs > MAX_GAP_MS;
+      // A clock that is far before the last point says nothing about the time that has passed.
+      buffer.isInterrupted = Math.abs(device.clock.getTimeMs() - this.lastActivityMs) > MAX_GAP_MS;
       this.setBuffer(buffer);
     }
     this.isRestored = true;
+  }
+
+  /** Moves the session onto the new clock, whose fixes would otherwise be dropped as too early. */
+  private async followClockSetback(fixes: readonly Fix[]): Promise<void> {
+    const { device, database } = this.dependencies;
+    const { buffer } = this;
+    if (!buffer || buffer.isInterrupted) return;
+    const { session, unsavedPoints } = buffer;
+    const lastPointTimeMs = buffer.getLastPoint()?.timestampMs ?? session.startedAtMs;
+    if (!isClockSetBack(fixes, device.clock.getTimeMs(), lastPointTimeMs)) return;
+
+    const earliestTimeMs = fixes.reduce((time, fix) => Math.min(time, fix.timestampMs), Infinity);
+    const offsetMs = earliestTimeMs - SETBACK_GAP_MS - this.lastActivityMs;
+    const points = await database.runTransaction(async (transaction) => {
+      await insertTrackPoints(transaction, session.id, unsavedPoints);
+      return shiftSessionTimes(transaction, session, offsetMs);
+    });
+    this.lastActivityMs += offsetMs;
+    const startedAtMs = session.startedAtMs + offsetMs;
+    this.setBuffer(new RecordingBuffer({ ...session, startedAtMs }, points));
   }
 
   /** Returns the longest interval that ends at one of `fixes`, in milliseconds. */

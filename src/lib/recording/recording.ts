@@ -14,7 +14,7 @@ export interface Recording {
   /** The phone's time after which the current speed and climb are unknown. */
   valuesExpireAtMs: number;
   track: DisplayTrack;
-  /** Found stale at launch. Nothing is recorded or published until the user continues it. */
+  /** Had no fix for a long time. Nothing is recorded or published until the user continues it. */
   isInterrupted: boolean;
   /** A write failed, as on a full disk. The newest points exist only in memory. */
   hasUnsavedPoints: boolean;

@@ -6,6 +6,13 @@ export async function startRecording(services: AppServices): Promise<void> {
   await services.recorder.startRecording(sport, services.account.getUserId());
 }
 
+/** The sport chip returns to the session's sport, which it could not change while interrupted. */
+export async function continueRecording({ recorder, preferences }: AppServices): Promise<void> {
+  const sport = recorder.state.get()?.session.sport;
+  if (sport && sport !== preferences.get().sport) await preferences.update({ sport });
+  await recorder.continueRecording();
+}
+
 // Live ends before the session does: a process that dies in between is left recording privately,
 // and never with a published position that nothing would remove.
 

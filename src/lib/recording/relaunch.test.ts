@@ -3,7 +3,12 @@ import { launchProcess } from '../../../dev/testing/testProcess';
 import { emitFixes, startLiveRide, waitUntil } from '../../../dev/testing/testRide';
 import { getSession } from '../sessions/sessionRepository';
 import { listRecordedPoints } from '../sessions/trackPointRepository';
-import { discardRecording, saveRecording, startRecording } from './recordingActions';
+import {
+  continueRecording,
+  discardRecording,
+  saveRecording,
+  startRecording,
+} from './recordingActions';
 
 const MINUTE_MS = 60_000;
 const POINT_COUNT = 20;
@@ -72,6 +77,29 @@ describe('field case 7', () => {
     await emitFixes(device, 1);
 
     expect(getStoredLive().position.sequenceNumber).toBe(POINT_COUNT);
+  });
+});
+
+describe('another sport, chosen while the session is interrupted', () => {
+  async function chooseBike() {
+    const ride = await relaunchAfter(180 * MINUTE_MS);
+    await ride.services.ensureRestored();
+    await ride.services.preferences.update({ sport: 'bike' });
+    return ride;
+  }
+
+  it('applies only to the next session after Save', async () => {
+    const { services } = await chooseBike();
+    const session = await getSession(services.database, await saveRecording(services));
+    expect(session).toMatchObject({ sport: 'kite', title: 'Afternoon kite' });
+    expect(services.preferences.get().sport).toBe('bike');
+  });
+
+  it("returns to the session's sport on Continue", async () => {
+    const { services, getRecording } = await chooseBike();
+    await continueRecording(services);
+    expect(getRecording()).toMatchObject({ isInterrupted: false, session: { sport: 'kite' } });
+    expect(services.preferences.get().sport).toBe('kite');
   });
 });
 
