@@ -42,6 +42,10 @@ export class FakeFileService {
     return DURABLE_PREFIX + fileName;
   }
 
+  async hasFile(fileName) {
+    return this.contents.has(DURABLE_PREFIX + fileName);
+  }
+
   async deleteFile(fileName) {
     this.contents.delete(DURABLE_PREFIX + fileName);
   }

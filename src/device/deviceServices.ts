@@ -99,6 +99,7 @@ export interface FileService {
   /** The buffer holds exactly the bytes read: fewer than `byteCount` at the end of the file. */
   readBytes(fileName: string, offset: number, byteCount: number): Promise<ArrayBuffer>;
   getUri(fileName: string): Promise<string>;
+  hasFile(fileName: string): Promise<boolean>;
   /** Succeeds when the file is missing. */
   deleteFile(fileName: string): Promise<void>;
   /** Writes a file for sharing to the evictable cache and returns its URI. */

@@ -40,6 +40,13 @@ export class FakeBrowserFileService implements FileService {
     return uri;
   }
 
+  hasFile(fileName: string): Promise<boolean> {
+    return getFileHandle(fileName, false).then(
+      () => true,
+      () => false,
+    );
+  }
+
   async deleteFile(fileName: string): Promise<void> {
     // Creating the file first makes deleting a missing one succeed.
     const { name } = await getFileHandle(fileName, true);

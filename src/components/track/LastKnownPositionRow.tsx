@@ -1,25 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 
-import { api, type LiveRiderDetail } from '@/api/generated';
+import { api } from '@/api/generated';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useUserId } from '@/hooks/useUserId';
 import { LIVE_RESOURCE } from '@/lib/live/livePublisher';
-import { selectIsLive } from '@/store/trackingSelectors';
+import { MAX_ONLINE_AGE_S } from '@/lib/riders/rider';
+import { selectIsLive, selectOwnLiveSession } from '@/store/trackingSelectors';
 import { formatAge } from '@/utils/duration';
 
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { ListRow } from '../common/ListRow';
 
 const ROW = { title: 'Last known position', icon: 'location-outline' } as const;
-
-function describePosition({ serverTime, position }: LiveRiderDetail): string {
-  const age = formatAge((Date.parse(serverTime) - Date.parse(position.updatedAt)) / 1000);
-  return `Friends can see where you were ${age} ago.`;
-}
 
 /** Shows whether the server holds a position of the user's, and erases it. */
 export function LastKnownPositionRow() {
@@ -39,6 +35,7 @@ function StoredPositionRow() {
   const { livePublisher, reportFailure } = useServices();
   const showToast = useToast();
   const userId = useUserId();
+  const ownSessionId = useAppSelector((state) => selectOwnLiveSession(state)?.sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
   const { data, error, isFetching, refetch } = api.useGetLiveRiderQuery(
     userId === null ? skipToken : { userId },
@@ -51,7 +48,14 @@ function StoredPositionRow() {
   }
   if (error || !data) return <ListRow {...ROW} description="None is stored." />;
 
-  const { userId: ownerId, sessionId, sequenceNumber } = data.position;
+  const { userId: ownerId, sessionId, sequenceNumber, updatedAt } = data.position;
+  const ageS = (Date.parse(data.serverTime) - Date.parse(updatedAt)) / 1000;
+  // That phone's next position would undo the erasure, but not the reset of its status.
+  if (sessionId !== ownSessionId && ageS <= MAX_ONLINE_AGE_S) {
+    const description = 'You are live on another phone. Tap to check again.';
+    return <ListRow {...ROW} description={description} onPress={() => void refetch()} />;
+  }
+
   const erasePosition = () => {
     setIsConfirming(false);
     livePublisher.erasePosition(ownerId, { sessionId, sequenceNumber }).catch((failure) => {
@@ -63,7 +67,7 @@ function StoredPositionRow() {
     <>
       <ListRow
         {...ROW}
-        description={describePosition(data)}
+        description={`Friends can see where you were ${formatAge(ageS)} ago.`}
         value="Erase"
         onPress={() => setIsConfirming(true)}
       />

@@ -191,3 +191,14 @@ it('erases the last known position from Settings', async () => {
   expect(await screen.findByText('None is stored.')).toBeVisible();
   expect(server.tables.livePositions.size).toBe(0);
 });
+
+it('offers no erasure while another phone is live', async () => {
+  const server = await startTestServer();
+  const auth = server.seed.addUser();
+  server.seed.addLivePosition(auth.user.id, { fixAgeS: 5, riderStatus: 'needs_help' });
+
+  await renderApp({ path: '/settings', server, auth });
+
+  expect(await screen.findByText(/^You are live on another phone/)).toBeVisible();
+  expect(screen.queryByText('Erase')).toBeNull();
+});

@@ -68,6 +68,12 @@ test('closes the file after reading', async () => {
   expect(mockClose).toHaveBeenCalledTimes(1);
 });
 
+test('tells a stored file from a missing one', async () => {
+  await fileService.writeBytes('photo.jpg', BYTES);
+  expect(await fileService.hasFile('photo.jpg')).toBe(true);
+  expect(await fileService.hasFile('other.jpg')).toBe(false);
+});
+
 test('deleting a missing file succeeds', async () => {
   await expect(fileService.deleteFile('photo.jpg')).resolves.toBeUndefined();
 });

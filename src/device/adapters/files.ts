@@ -35,6 +35,10 @@ export const fileService: FileService = {
     return getDurableFile(fileName).uri;
   },
 
+  async hasFile(fileName) {
+    return getDurableFile(fileName).exists;
+  },
+
   async deleteFile(fileName) {
     const file = getDurableFile(fileName);
     if (file.exists) file.delete();

@@ -13,6 +13,7 @@ import {
 import { setNetworkOnline, signInAs, startTestServer } from '../../../dev/testing/testServer';
 import { saveRecording, startRecording } from '../recording/recordingActions';
 import { getRecordingSession } from '../sessions/sessionRepository';
+import { createLiveSession, writeLiveSession } from './liveSession';
 
 const YEAR_MS = 365 * 24 * 3600 * 1000;
 
@@ -100,6 +101,19 @@ describe('publishing', () => {
     });
     expect(listPublished()).toHaveLength(2);
     expect(getPointCount(services)).toBe(4);
+  });
+
+  it('stays live with the state of an app version that wrote no marker file', async () => {
+    const ride = await startLiveRide();
+    const { ownerId, sessionId } = ride.services.livePublisher.state.get();
+    await writeLiveSession(ride.services.database, createLiveSession(ownerId, sessionId));
+    ride.device.files.contents.clear();
+    void ride.killAfterSteps(0);
+
+    await launchProcess(ride.device);
+    await emitFixes(ride.device, 1);
+
+    expect(listSequenceNumbers(ride)).toEqual([0]);
   });
 
   it('keeps publishing when storage is full', async () => {
@@ -220,6 +234,32 @@ describe('the end of live', () => {
     await emitFixes(ride.device, 1);
 
     expect(listSequenceNumbers(ride)).toEqual([0]);
+  });
+
+  describe('when the process dies while storage is full and the phone offline', () => {
+    async function relaunchAfterDisable() {
+      const ride = await startLiveRide();
+      await emitFixes(ride.device, 1);
+      const allowWrites = await blockWrites(ride.device);
+      setNetworkOnline(ride, false);
+      await expect(ride.services.livePublisher.disableLive()).rejects.toThrow();
+      void ride.killAfterSteps(0);
+
+      await allowWrites();
+      setNetworkOnline(ride, true);
+      await launchProcess(ride.device);
+      await emitFixes(ride.device, 2);
+      return ride;
+    }
+
+    it('publishes nothing more', async () => {
+      expect(listSequenceNumbers(await relaunchAfterDisable())).toEqual([0]);
+    });
+
+    it('removes the position', async () => {
+      const { getStoredLive } = await relaunchAfterDisable();
+      await waitUntil(() => expect(getStoredLive()).toBeUndefined());
+    });
   });
 
   it('allows Live to be switched on again in the same session', async () => {

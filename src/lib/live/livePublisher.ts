@@ -1,19 +1,12 @@
 import { ApiError } from '@/api/apiError';
 import type { RiderStatus, SetRiderStatusRequest } from '@/api/generated';
+import type { Clock } from '@/device/deviceServices';
 import { ObservableValue, type ReadonlyObservable } from '@/utils/observableValue';
 
 import type { Recording } from '../recording/recording';
 import type { RequestQueue, RequestType } from '../requests/requestQueue';
-import { getSession, updateSession } from '../sessions/sessionRepository';
-import type { Database, SqlExecutor } from '../storage/database';
-import {
-  createLiveSession,
-  deleteLiveSession,
-  type LiveSession,
-  readLiveSession,
-  type StatusDelivery,
-  writeLiveSession,
-} from './liveSession';
+import { createLiveSession, type LiveSession, type StatusDelivery } from './liveSession';
+import { LiveSessionStore, type LiveSessionStoreDependencies } from './liveSessionStore';
 import { createRetryableError, type LiveEnd, type LiveTransport } from './liveTransport';
 import {
   createPositionSnapshot,
@@ -22,18 +15,16 @@ import {
 } from './positionSnapshot';
 
 export const LIVE_RESOURCE = 'live';
+const STATUS_REPEAT_INTERVAL_MS = 60_000;
 
 /** `connecting` until the first position has been attempted. */
 export type LiveConnection = 'connecting' | 'connected' | 'paused';
 
-type EnqueueRequest = (transaction: SqlExecutor) => Promise<void>;
-
-interface LivePublisherDependencies {
-  database: Database;
+interface LivePublisherDependencies extends LiveSessionStoreDependencies {
+  clock: Clock;
   requestQueue: RequestQueue;
   transport: LiveTransport;
   recording: ReadonlyObservable<Recording | null>;
-  reportFailure(error: unknown): void;
 }
 
 /**
@@ -41,14 +32,16 @@ interface LivePublisherDependencies {
  * status and the end of live go through the request queue, since they must arrive.
  */
 export class LivePublisher {
-  readonly state = new ObservableValue<LiveSession | null>(null);
+  readonly state: ReadonlyObservable<LiveSession | null>;
   readonly connection = new ObservableValue<LiveConnection>('connecting');
   private readonly statusRequest: RequestType<SetRiderStatusRequest>;
   private readonly endRequest: RequestType<LiveEnd>;
-  /** One entry per change to `state` that SQLite has not accepted yet. */
-  private readonly unstoredChanges: { enqueueRequest?: EnqueueRequest }[] = [];
+  private readonly store: LiveSessionStore;
+  private statusRepeatedAtMs = -Infinity;
 
   constructor(private readonly dependencies: LivePublisherDependencies) {
+    this.store = new LiveSessionStore(dependencies);
+    this.state = this.store.state;
     this.statusRequest = dependencies.requestQueue.defineRequest({
       kind: 'set_rider_status',
       isUrgent: true,
@@ -61,46 +54,43 @@ export class LivePublisher {
     });
   }
 
+  /** Call after the recorder has restored its state. */
   async restoreState(): Promise<void> {
-    this.state.set(await readLiveSession(this.dependencies.database));
+    await this.store.restoreState();
+    const liveSession = this.state.get();
+    if (!liveSession || !(await this.store.hasLostDisable())) return;
+
+    const { ownerId, sessionId } = liveSession;
+    const recording = this.dependencies.recording.get();
+    const isRunning = recording?.session.id === sessionId;
+    const end = { sessionId, sequenceNumber: isRunning ? getSequenceNumber(recording) : undefined };
+    // No final position, since the last stored point may be from after Live was switched off.
+    await this.enqueueEnd(ownerId, end, null);
   }
 
   /** Assigns a session with no owner to `userId`. Rejects for another account's session. */
   async enableLive(userId: string): Promise<void> {
     const sessionId = this.dependencies.recording.get()?.session.id;
     if (!sessionId) return;
-    await this.storeChanges();
-    const previous = this.findLiveSession(sessionId) ?? createLiveSession(userId, sessionId);
+    await this.store.storeChanges();
+    const previous = this.store.findSession(sessionId) ?? createLiveSession(userId, sessionId);
     if (previous.isReplaced) return;
 
-    const liveSession = { ...previous, isEnabled: true, finalPosition: null };
-    await this.dependencies.database.runTransaction(async (transaction) => {
-      const session = await getSession(transaction, sessionId);
-      if (session?.status !== 'recording' || (session.ownerId ?? userId) !== userId) {
-        throw new Error(`Session id=${sessionId} is not a recording of the signed-in user`);
-      }
-      await updateSession(transaction, sessionId, { ownerId: userId, wasLive: true });
-      await writeLiveSession(transaction, liveSession);
-    });
+    await this.store.enableSession(userId, previous);
     this.connection.set('connecting');
-    this.state.set(liveSession);
     void this.publishNewestPosition();
   }
 
   /** Publishing stops at once, whatever the state of the network and the storage. */
   async disableLive(): Promise<void> {
     const recording = this.dependencies.recording.get();
-    const liveSession = recording && this.findLiveSession(recording.session.id);
+    const liveSession = recording && this.store.findSession(recording.session.id);
     if (!recording || !liveSession?.isEnabled) return;
 
     const { ownerId, sessionId, riderStatus } = liveSession;
     const end = { sessionId, sequenceNumber: getSequenceNumber(recording) };
     const finalPosition = riderStatus === 'ok' ? null : createPositionSnapshot(recording);
-    const isQueued = await this.updateLiveSession(
-      sessionId,
-      { isEnabled: false, finalPosition },
-      (transaction) => this.endRequest.enqueue(ownerId, LIVE_RESOURCE, end, transaction),
-    );
+    const isQueued = await this.enqueueEnd(ownerId, end, finalPosition);
     if (!isQueued) await this.sendEnd(ownerId, end);
   }
 
@@ -112,7 +102,7 @@ export class LivePublisher {
     const { ownerId, sessionId } = liveSession;
     const request = { sessionId, riderStatus };
     const finalPosition = riderStatus === 'ok' ? null : liveSession.finalPosition;
-    const isQueued = await this.updateLiveSession(
+    const isQueued = await this.store.applyChanges(
       sessionId,
       { riderStatus, statusDelivery: 'pending', finalPosition },
       (transaction) => this.statusRequest.enqueue(ownerId, LIVE_RESOURCE, request, transaction),
@@ -124,7 +114,7 @@ export class LivePublisher {
   /** Removes a last known position from the server, whichever phone published it. */
   async erasePosition(ownerId: string, end: LiveEnd): Promise<void> {
     const { sessionId } = end;
-    await this.updateLiveSession(sessionId, { riderStatus: 'ok', finalPosition: null });
+    await this.store.applyChanges(sessionId, { riderStatus: 'ok', finalPosition: null });
     await this.dependencies.database.runTransaction(async (transaction) => {
       const request = { sessionId, riderStatus: 'ok' as const };
       await this.statusRequest.enqueue(ownerId, LIVE_RESOURCE, request, transaction);
@@ -132,10 +122,8 @@ export class LivePublisher {
     });
   }
 
-  async deleteOwnerData(ownerId: string): Promise<void> {
-    if (this.state.get()?.ownerId !== ownerId) return;
-    this.state.set(null);
-    await deleteLiveSession(this.dependencies.database);
+  deleteOwnerData(ownerId: string): Promise<void> {
+    return this.store.deleteOwnerData(ownerId);
   }
 
   /** Does nothing while a live request is in flight. Never rejects. */
@@ -143,32 +131,34 @@ export class LivePublisher {
     const { transport, recording, reportFailure } = this.dependencies;
     const liveSession = this.state.get();
     if (!liveSession?.isEnabled || recording.get()?.isInterrupted || transport.isBusy()) return;
-    await this.sendNewestPosition(liveSession.ownerId, liveSession.sessionId).catch(reportFailure);
-  }
-
-  /** Stores the state with the requests that announce it. After a failure the next call retries. */
-  async storeChanges(): Promise<void> {
-    const changes = this.unstoredChanges.splice(0);
-    const liveSession = this.state.get();
-    if (!liveSession || changes.length === 0) return;
     try {
-      await this.dependencies.database.runTransaction(async (transaction) => {
-        await writeLiveSession(transaction, liveSession);
-        for (const { enqueueRequest } of changes) await enqueueRequest?.(transaction);
-      });
+      await this.sendNewestPosition(liveSession.ownerId, liveSession.sessionId);
+      await this.repeatRiderStatus();
     } catch (error) {
-      this.unstoredChanges.unshift(...changes);
-      throw error;
+      reportFailure(error);
     }
   }
 
-  private findLiveSession(sessionId: string): LiveSession | null {
-    const liveSession = this.state.get();
-    return liveSession?.sessionId === sessionId ? liveSession : null;
+  /** Retries the changes that a full disk rejected. */
+  storeChanges(): Promise<void> {
+    return this.store.storeChanges();
+  }
+
+  /** Returns false if the request could not be stored. */
+  private enqueueEnd(
+    ownerId: string,
+    end: LiveEnd,
+    finalPosition: PositionSnapshot | null,
+  ): Promise<boolean> {
+    return this.store.applyChanges(
+      end.sessionId,
+      { isEnabled: false, finalPosition },
+      (transaction) => this.endRequest.enqueue(ownerId, LIVE_RESOURCE, end, transaction),
+    );
   }
 
   private getNewestPosition(sessionId: string): PositionSnapshot | null {
-    const liveSession = this.findLiveSession(sessionId);
+    const liveSession = this.store.findSession(sessionId);
     if (!liveSession?.isEnabled) return liveSession?.finalPosition ?? null;
     const recording = this.dependencies.recording.get();
     return recording?.session.id === sessionId ? createPositionSnapshot(recording) : null;
@@ -183,7 +173,11 @@ export class LivePublisher {
       this.connection.set('paused');
       if (error instanceof ApiError && error.code === 'live_session_replaced') {
         const initial = createLiveSession(ownerId, sessionId);
-        await this.updateLiveSession(sessionId, { ...initial, isEnabled: false, isReplaced: true });
+        await this.store.applyChanges(sessionId, {
+          ...initial,
+          isEnabled: false,
+          isReplaced: true,
+        });
       }
       // A refused position must not take the status or the end that follows it along.
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
@@ -192,7 +186,7 @@ export class LivePublisher {
 
   private async sendRiderStatus(ownerId: string, request: SetRiderStatusRequest): Promise<void> {
     const { sessionId, riderStatus } = request;
-    const isSuperseded = (this.findLiveSession(sessionId) ?? request).riderStatus !== riderStatus;
+    const isSuperseded = (this.store.findSession(sessionId) ?? request).riderStatus !== riderStatus;
     if (isSuperseded) return;
 
     if (riderStatus !== 'ok') await this.sendNewestPosition(ownerId, sessionId);
@@ -202,15 +196,30 @@ export class LivePublisher {
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
       // The server stores a status only with a position, and the next point will bring one.
-      const canBecomeLive = error.code === 'not_live' && this.findLiveSession(sessionId)?.isEnabled;
+      const canBecomeLive =
+        error.code === 'not_live' && this.store.findSession(sessionId)?.isEnabled;
       if (riderStatus !== 'ok' && canBecomeLive) throw createRetryableError();
       await this.setDelivery(request, riderStatus === 'ok' ? 'delivered' : 'failed');
     }
   }
 
+  /** Erasing the position from another phone resets the status, which this phone cannot see. */
+  private async repeatRiderStatus(): Promise<void> {
+    const { transport, clock } = this.dependencies;
+    const liveSession = this.state.get();
+    if (!liveSession?.isEnabled || liveSession.statusDelivery !== 'delivered') return;
+    const { ownerId, sessionId, riderStatus } = liveSession;
+    const isDue =
+      Math.abs(clock.getTimeMs() - this.statusRepeatedAtMs) >= STATUS_REPEAT_INTERVAL_MS;
+    if (riderStatus === 'ok' || !isDue) return;
+
+    await transport.sendRiderStatus(ownerId, { sessionId, riderStatus });
+    this.statusRepeatedAtMs = clock.getTimeMs();
+  }
+
   private async sendEnd(ownerId: string, end: LiveEnd): Promise<void> {
     // For a rider who needs a pickup or help, the landing position is the one that matters.
-    if (this.findLiveSession(end.sessionId)?.finalPosition) {
+    if (this.store.findSession(end.sessionId)?.finalPosition) {
       await this.sendNewestPosition(ownerId, end.sessionId);
     }
     await this.dependencies.transport.sendEnd(ownerId, end);
@@ -220,29 +229,7 @@ export class LivePublisher {
     { sessionId, riderStatus }: SetRiderStatusRequest,
     statusDelivery: StatusDelivery,
   ): Promise<void> {
-    if (this.findLiveSession(sessionId)?.riderStatus !== riderStatus) return;
-    await this.updateLiveSession(sessionId, { statusDelivery });
-  }
-
-  /**
-   * Applies `changes` at once, then stores them atomically with the request that announces them.
-   * Returns false if storing failed, as on a full disk; the caller then sends without the queue.
-   */
-  private async updateLiveSession(
-    sessionId: string,
-    changes: Partial<LiveSession>,
-    enqueueRequest?: EnqueueRequest,
-  ): Promise<boolean> {
-    const current = this.findLiveSession(sessionId);
-    if (!current) return false;
-    this.state.set({ ...current, ...changes });
-    this.unstoredChanges.push({ enqueueRequest });
-    try {
-      await this.storeChanges();
-      return true;
-    } catch (error) {
-      this.dependencies.reportFailure(error);
-      return false;
-    }
+    if (this.store.findSession(sessionId)?.riderStatus !== riderStatus) return;
+    await this.store.applyChanges(sessionId, { statusDelivery });
   }
 }

@@ -10,6 +10,8 @@ export interface LiveSession {
   ownerId: string;
   sessionId: string;
   isEnabled: boolean;
+  /** Absent from the state of app versions that wrote no marker file. */
+  usesMarkerFile?: boolean;
   /** Another phone of the account went live later, so this session cannot publish again. */
   isReplaced: boolean;
   riderStatus: RiderStatus;

@@ -16,7 +16,8 @@ const REQUEST_TIMEOUT_MS = 4000;
 
 export interface LiveEnd {
   sessionId: string;
-  sequenceNumber: number;
+  /** Without it, the session cannot go live again. */
+  sequenceNumber?: number;
 }
 
 export interface LiveTransportDependencies {

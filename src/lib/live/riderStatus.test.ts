@@ -75,6 +75,28 @@ it('is sent when storage is full', async () => {
   expect(getStoredLive().position.riderStatus).toBe('needs_help');
 });
 
+it('returns with the next position after another phone has erased the silent rider', async () => {
+  const { device, server, auth, setStatus, getStoredLive } = await startRide();
+  await setStatus('needs_help');
+  await emitFixes(device, 1);
+  device.clock.advanceBy(60_000);
+  server.tables.livePositions.delete(auth.user.id);
+
+  await emitFixes(device, 1);
+
+  expect(getStoredLive().position.riderStatus).toBe('needs_help');
+});
+
+it.each([
+  ['needs_help', 2],
+  ['ok', 0],
+])('repeats %s %i times in two minutes', async (riderStatus, expectedCount) => {
+  const { device, server, setStatus } = await startRide();
+  await setStatus(riderStatus);
+  await emitFixes(device, 24);
+  expect(server.listHandledRequests('setRiderStatus')).toHaveLength(1 + expectedCount);
+});
+
 describe('after Stop', () => {
   it.each([
     ['pending', true],

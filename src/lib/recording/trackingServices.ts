@@ -51,7 +51,9 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
     getThresholdPct: () => settings.state.get().batteryWarnPct,
   });
   const livePublisher = new LivePublisher({
+    clock,
     database,
+    files: device.files,
     requestQueue,
     reportFailure,
     recording: recorder.state,
