@@ -68,7 +68,13 @@ export function SignInScreen() {
         }
       />
       <SubmitButton label="Sign in" form={form} />
-      {!isTokenRejected && (
+      {isTokenRejected ? (
+        <Button
+          label="I deleted this account"
+          variant="plain"
+          onPress={() => router.dismissTo('/settings/delete-account')}
+        />
+      ) : (
         <>
           <Button
             label="Create account"

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useAppStore';
+import { selectIsRecording } from '@/store/trackingSelectors';
 
 import { ListRow } from '../common/ListRow';
 import { ProfileNameRow } from './ProfileNameRow';
@@ -10,7 +11,7 @@ import { SignOutSheet } from './SignOutSheet';
 
 export function AccountSection() {
   const router = useRouter();
-  const isRecording = useAppSelector((state) => state.services.recording !== null);
+  const isRecording = useAppSelector(selectIsRecording);
   const [isSigningOut, setIsSigningOut] = useState(false);
   const whileRecording = isRecording
     ? { isDisabled: true, description: 'Stop your session first.' }

@@ -10,13 +10,13 @@ import { ListRow } from '../common/ListRow';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
 import { ExportSessionsRow } from '../share/ExportSessionsRow';
+import { AccountSection } from './AccountSection';
 import { AccountSummary } from './AccountSummary';
 import { DisplaySection } from './DisplaySection';
 import { PendingRequestsSection } from './PendingRequestsSection';
 import { RecordingSection } from './RecordingSection';
 import { SettingsSection } from './SettingsSection';
 import { VisibilitySection } from './VisibilitySection';
-import { AccountSection } from './AccountSection';
 
 export function SettingsScreen() {
   const router = useRouter();

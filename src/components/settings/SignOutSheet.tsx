@@ -1,18 +1,26 @@
+import { useRouter } from 'expo-router';
+
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { useUserId } from '@/hooks/useUserId';
+import { useStoredChange } from '@/hooks/useStoredChange';
 import { signOut } from '@/lib/account/accountActions';
 import { summarizePendingRequests } from '@/lib/requests/pendingSummary';
-import { useCountUnsentSessionsQuery } from '@/store/sessionApi';
-import { formatCount } from '@/utils/text';
 
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { UnsentSessionsBanner } from './UnsentSessionsBanner';
 
 export function SignOutSheet({ onClose }: { onClose(): void }) {
+  const router = useRouter();
   const services = useServices();
   const pendingRequests = useAppSelector((state) => state.services.pendingRequests);
-  const { data: unsentCount = 0 } = useCountUnsentSessionsQuery(useUserId());
+  const isTokenRejected = useAppSelector((state) => state.services.account.isTokenRejected);
+  const { runChange, isPending, failureMessage } = useStoredChange();
+
+  const openDeleteAccount = () => {
+    onClose();
+    router.push('/settings/delete-account');
+  };
 
   return (
     <ConfirmSheet
@@ -21,24 +29,25 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
       message="Your sessions stay on this phone and show again when you sign back in."
       confirmLabel="Yes, sign out"
       isDestructive
+      isLoading={isPending}
       onClose={onClose}
-      onConfirm={() => {
-        onClose();
-        services.runDetached(signOut(services));
-      }}
+      onConfirm={() => runChange(signOut(services))}
     >
-      {unsentCount > 0 && (
-        <Banner
-          title={`${formatCount(unsentCount, 'session')} not uploaded yet`}
-          message="kept only on this phone"
-        />
-      )}
+      <UnsentSessionsBanner />
       {pendingRequests.length > 0 && (
         <Banner
           title="Waits for your next sign-in"
           message={summarizePendingRequests(pendingRequests)}
         />
       )}
+      {isTokenRejected && (
+        <Banner
+          tone="info"
+          message="Deleted this account? Remove its sessions first."
+          action={{ label: 'Remove', onPress: openDeleteAccount }}
+        />
+      )}
+      {failureMessage && <Banner tone="danger" message={failureMessage} />}
     </ConfirmSheet>
   );
 }

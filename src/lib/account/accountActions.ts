@@ -1,4 +1,5 @@
 import type { AuthResponse } from '@/api/generated';
+import { isConnectionFailure } from '@/utils/errorMessages';
 
 import type { AppServices } from '../appServices';
 import { countUnsentSessions } from '../sessions/sessionRepository';
@@ -73,15 +74,30 @@ export async function signOut(services: AppServices): Promise<void> {
 }
 
 export async function deleteAccount(services: AppServices, password: string): Promise<void> {
+  assertNotRecording(services);
+  try {
+    await services.account.sendRequestAsCurrentUser({
+      method: 'DELETE',
+      url: '/me',
+      data: { password },
+      timeout: AUTHENTICATION_TIMEOUT_MS,
+    });
+  } catch (error) {
+    // The deletion may have succeeded without a reply; the next request then sets isTokenRejected.
+    if (isConnectionFailure(error)) services.runDetached(services.settings.refresh());
+    throw error;
+  }
+  await removeAccountFromPhone(services);
+}
+
+/**
+ * Deletes the current user's local data and signs out. A rejected token does not prove that the
+ * account is deleted, so call this only after the server's confirmation or the user's.
+ */
+export async function removeAccountFromPhone(services: AppServices): Promise<void> {
   const ownerId = services.account.getUserId();
   if (ownerId === null) return;
   assertNotRecording(services);
-  await services.account.sendRequest(ownerId, {
-    method: 'DELETE',
-    url: '/me',
-    data: { password },
-    timeout: AUTHENTICATION_TIMEOUT_MS,
-  });
   await services.requestQueue.cancelRequests(ownerId, null);
   await services.sessionLibrary.deleteOwnerData(ownerId);
   await services.livePublisher.deleteOwnerData(ownerId);
