@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ListScoresApiArg } from '@/api/generated';
+import type { ListScoresApiArg, Sport } from '@/api/generated';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useUserId } from '@/hooks/useUserId';
 
@@ -12,18 +12,12 @@ import { ScoreList } from './ScoreList';
 export function HighScoresScreen() {
   const isSignedIn = useUserId() !== null;
   const sport = useAppSelector((state) => state.services.preferences.sport);
-  const [filters, setFilters] = useState<ListScoresApiArg>({ sport, discipline: 'max_speed' });
 
   return (
     <Screen title="High Scores" navigation="menu">
       {isSignedIn ? (
-        <>
-          <ScoreFilters
-            filters={filters}
-            onChange={(changes) => setFilters({ ...filters, ...changes })}
-          />
-          <ScoreList filters={filters} />
-        </>
+        // The drawer keeps this screen mounted; a new sport resets the filters.
+        <FilteredScores key={sport} sport={sport} />
       ) : (
         <GuestPrompt
           icon="trophy-outline"
@@ -32,5 +26,18 @@ export function HighScoresScreen() {
         />
       )}
     </Screen>
+  );
+}
+
+function FilteredScores({ sport }: { sport: Sport }) {
+  const [filters, setFilters] = useState<ListScoresApiArg>({ sport, discipline: 'max_speed' });
+  return (
+    <>
+      <ScoreFilters
+        filters={filters}
+        onChange={(changes) => setFilters({ ...filters, ...changes })}
+      />
+      <ScoreList filters={filters} />
+    </>
   );
 }

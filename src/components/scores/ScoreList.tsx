@@ -25,7 +25,7 @@ export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
   const insets = useSafeAreaInsets();
   const userId = useUserId();
   const [selectedEntry, setSelectedEntry] = useState<HighScoreEntry | null>(null);
-  const { currentData, error, refetch } = useListScoresQuery(filters);
+  const { currentData, error, isFetching, refetch } = useListScoresQuery(filters);
   const isActive = useIsScreenActive();
   const pendingChangeCount = usePendingSessionChangeCount();
 
@@ -35,8 +35,8 @@ export function ScoreList({ filters }: { filters: ListScoresApiArg }) {
   }, [isActive, pendingChangeCount, refetch]);
 
   if (!currentData) {
-    if (error) return <ErrorView error={error} subject="high scores" onRetry={refetch} />;
-    return <SkeletonList />;
+    if (!error || isFetching) return <SkeletonList />;
+    return <ErrorView error={error} subject="high scores" onRetry={refetch} />;
   }
 
   const { entries, ownBest } = currentData;

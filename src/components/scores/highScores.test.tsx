@@ -37,6 +37,15 @@ test('ranks every sport under All', async () => {
   expect(await findRow(/^Rank 2, Léa, 54.0 km\/h, Wind/)).toBeOnTheScreen();
 });
 
+test('follows a change of sport in the header', async () => {
+  await openHighScores();
+
+  await pressControl('Sport: Kite');
+  await pressControl('Wind', 'radio');
+
+  expect(await findRow(/^Rank 1, Léa/)).toBeOnTheScreen();
+});
+
 test('shows the value of the selected discipline', async () => {
   await openHighScores();
 
@@ -90,6 +99,19 @@ test('tells a failed load from an empty list', async () => {
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(screen.queryByText('No scores yet')).toBeNull();
+});
+
+test('shows that a retry is loading', async () => {
+  const { server } = await openHighScores();
+  server.faults.addFault('serverError', { operation: 'listScores' });
+  await pressControl('Climb', 'tab');
+  await screen.findByText('Couldn’t load high scores');
+  server.faults.clearFaults();
+  server.faults.addFault('hang', { operation: 'listScores' });
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test('asks a guest to sign in', async () => {
