@@ -10,7 +10,8 @@ export function useSettings() {
   const settings = useAppSelector((state) => state.services.settings);
 
   function updateSettings(changes: UpdateMeRequest): void {
-    services.settings.update(changes).catch(() => {
+    services.settings.update(changes).catch((error: unknown) => {
+      services.reportFailure(error);
       showToast('Couldn’t save the setting. Is this phone’s storage full?', 'danger');
     });
   }

@@ -130,3 +130,23 @@ test('asks for the password again after the token is revoked', async () => {
   await findTrackScreen();
   await waitFor(() => expect(screen.queryByText('Signed out')).toBeNull());
 });
+
+test('reports a sign-in that fails on the phone', async () => {
+  const { device } = await launchSignedOut();
+  const failure = new Error('Keychain failure');
+  jest.spyOn(device.secureStorage, 'setItem').mockRejectedValue(failure);
+
+  await submitSignIn(EMAIL, SEEDED_PASSWORD);
+
+  await waitFor(() => expect(device.crashReporter.reportError).toHaveBeenCalledWith(failure));
+});
+
+test('gives a screen reader the error of a field', async () => {
+  await launchSignedOut();
+
+  await submitSignIn(EMAIL, '');
+
+  expect(await screen.findByHintText('Enter your password.')).toBe(
+    screen.getByLabelText('Password'),
+  );
+});

@@ -29,6 +29,7 @@ export function TextField({ label, hint, error, secureTextEntry, ...props }: Tex
       <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={note}
           maxFontSizeMultiplier={2}
           keyboardAppearance={theme.name === 'dark' ? 'dark' : 'light'}
           placeholderTextColor={theme.colors.secondaryText}
@@ -56,7 +57,11 @@ export function TextField({ label, hint, error, secureTextEntry, ...props }: Tex
         )}
       </View>
       {note !== undefined && (
-        <AppText aria-live="polite" variant="caption" color={error ? 'danger' : 'secondaryText'}>
+        <AppText
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          color={error ? 'danger' : 'secondaryText'}
+        >
           {note}
         </AppText>
       )}

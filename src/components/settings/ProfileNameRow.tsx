@@ -21,8 +21,15 @@ export function ProfileNameRow() {
   // The form outlives the sheet, so closing it keeps what was typed.
   const form = useSubmitForm(schema, { displayName }, async (values) => {
     await settings.update(values);
+    form.reset(values);
     setIsEditing(false);
   });
+
+  const startEditing = () => {
+    // The name can also change on another phone.
+    if (!form.isDirty) form.reset({ displayName });
+    setIsEditing(true);
+  };
 
   return (
     <>
@@ -30,7 +37,7 @@ export function ProfileNameRow() {
         title="Profile name"
         icon="person-outline"
         value={displayName}
-        onPress={() => setIsEditing(true)}
+        onPress={startEditing}
       />
       <Sheet isVisible={isEditing} title="Profile name" onClose={() => setIsEditing(false)}>
         <FormField
