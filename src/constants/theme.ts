@@ -67,6 +67,7 @@ export const SPEED_COLORS = ['#3B6FE0', '#2FB8D9', '#4FE0C0', '#F2D64B', '#FF7A4
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radii = { sm: 12, md: 16, lg: 24, full: 999 } as const;
 export const NARROW_WINDOW_WIDTH_PT = 360;
+export const HEADER_HEIGHT_PT = 56;
 export const touchTargets = { regular: 48, large: 64 } as const;
 
 export const fontFamilies = {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { HEADER_HEIGHT_PT, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -91,7 +91,7 @@ function SignInAgainBanner() {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   header: {
-    height: 56,
+    height: HEADER_HEIGHT_PT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xs,

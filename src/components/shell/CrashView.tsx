@@ -1,4 +1,5 @@
 import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +20,8 @@ export function CrashView({ error, retry }: ErrorBoundaryProps) {
 
   return (
     <View style={useStyles().screen}>
+      {/* Outside AppShell the theme is always dark. */}
+      <StatusBar style="light" />
       <StateView
         icon="alert-circle-outline"
         iconColor="danger"

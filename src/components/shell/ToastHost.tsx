@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { HEADER_HEIGHT_PT, spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -11,7 +11,6 @@ import { hideToast } from '@/store/toastSlice';
 import { Banner } from '../common/Banner';
 
 const TOAST_DURATION_MS = 5000;
-const HEADER_HEIGHT_PT = 56;
 
 export function ToastHost() {
   const styles = useStyles();

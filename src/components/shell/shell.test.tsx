@@ -29,3 +29,13 @@ test('lists every section in the drawer', async () => {
     'Settings',
   ]);
 });
+
+test('opens a single Track screen for an unknown link', async () => {
+  await renderApp({ path: '/no/such/screen' });
+
+  await screen.findByRole('heading', { name: 'Track' });
+
+  expect(screen.getAllByRole('button', { name: 'Menu', includeHiddenElements: true })).toHaveLength(
+    1,
+  );
+});
