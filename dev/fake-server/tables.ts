@@ -20,8 +20,6 @@ export interface LiveSessionRow {
 export interface LivePositionRow {
   position: LivePosition;
   track: LiveTrackPoint[];
-  /** Live has ended, and the position stays because its status is not `ok`. */
-  isEnded: boolean;
 }
 
 export interface SessionRow {

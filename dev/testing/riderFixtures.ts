@@ -25,6 +25,7 @@ export function buildRider(overrides: Partial<Rider> = {}): Rider {
     maxClimbMs: 0.4,
     batteryPct: null,
     riderStatus: null,
+    isEnded: false,
     updatedAt: new Date(FIX_TIME_MS).toISOString(),
     fixTimeMs: FIX_TIME_MS,
     ...overrides,

@@ -560,6 +560,9 @@ export type LivePosition = {
   descentM: number;
   displayName: string;
   distanceM: number;
+  /** Live ended while the rider needed a pickup or help. Only friends and the follow link get
+    such a position. */
+  isEnded: boolean;
   lat: number;
   lon: number;
   maxAltM: number | null;

@@ -41,6 +41,7 @@ describeContract(({ signUp }) => {
       updatedAt: expect.any(String),
       batteryPct: null,
       riderStatus: null,
+      isEnded: false,
     });
   });
 
@@ -51,6 +52,13 @@ describeContract(({ signUp }) => {
       batteryPct: 71,
       riderStatus: 'needs_pickup',
     });
+  });
+
+  test('a position that is kept after the end of live is marked as ended', async () => {
+    const rider = await goLive({ sequenceNumber: 0 });
+    await rider.setStatus('needs_pickup');
+    await rider.endLive(0);
+    expect((await getPosition(await signUpFriend(rider), rider)).isEnded).toBe(true);
   });
 
   test('a one-way follower does not see a friends-only rider', async () => {

@@ -41,13 +41,13 @@ function findPosition(tables: Tables, userId: string, sessionId: string) {
 
 function deletePositionIfEndedAndOk(tables: Tables, userId: string): void {
   const row = tables.livePositions.get(userId);
-  if (row?.isEnded && row.position.riderStatus === 'ok') tables.livePositions.delete(userId);
+  if (row?.position.isEnded && row.position.riderStatus === 'ok') tables.livePositions.delete(userId);
 }
 
 function endSession(tables: Tables, session: LiveSessionRow, sequenceNumber: number): void {
   const row = findPosition(tables, session.userId, session.sessionId);
   if (row && row.position.sequenceNumber > sequenceNumber) return;
-  if (row) row.isEnded = true;
+  if (row) row.position.isEnded = true;
   session.endedSequenceNumber = Math.max(session.endedSequenceNumber, sequenceNumber);
   deletePositionIfEndedAndOk(tables, session.userId);
 }
@@ -86,10 +86,11 @@ export const livePublishingHandlers = {
       displayName: requireRow(tables.users.get(userId)).user.displayName,
       updatedAt: formatTime(timeMs - fixAgeS * 1000),
       riderStatus: previous?.position.riderStatus ?? 'ok',
+      isEnded: false,
     };
     const { sequenceNumber, updatedAt: t, lat, lon, altM, speedMs } = position;
     const track = [...(previous?.track ?? []), { sequenceNumber, t, lat, lon, altM, speedMs }];
-    tables.livePositions.set(userId, { position, track, isEnded: false });
+    tables.livePositions.set(userId, { position, track });
   },
 
   endLiveSession({ tables, userId, parameters: { sessionId, sequenceNumber } }: OperationRequest) {

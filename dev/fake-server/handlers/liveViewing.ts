@@ -28,7 +28,7 @@ function findVisibleRider({ tables, timeMs, userId: viewerId }: OperationRequest
 
   const { displayName, liveVisibility } = requireRow(tables.users.get(riderId)).user;
   const ageMs = timeMs - Date.parse(row.position.updatedAt);
-  const isLive = !row.isEnded && ageMs < MAX_LIVE_AGE_MS;
+  const isLive = !row.position.isEnded && ageMs < MAX_LIVE_AGE_MS;
   const isFriend = tables.isSelfOrFriend(viewerId, riderId);
   const isVisible = isFriend
     ? ageMs < MAX_RETAINED_AGE_MS

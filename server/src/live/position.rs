@@ -55,6 +55,9 @@ pub struct LivePosition {
     /// Null except for the rider, their friends and the follow link.
     #[schema(required)]
     pub rider_status: Option<RiderStatus>,
+    /// Live ended while the rider needed a pickup or help. Only friends and the follow link get
+    /// such a position.
+    pub is_ended: bool,
     /// False for a last known position: live has ended, or the fix is older than `MAX_LIVE_AGE`.
     #[serde(skip)]
     pub is_live: bool,
@@ -82,7 +85,7 @@ pub async fn fetch_visible_positions(
                avg_speed_ms, distance_m, ascent_m, descent_m, max_speed_ms, max_alt_m, max_climb_ms,
                CASE WHEN is_friend THEN battery_pct END AS battery_pct,
                CASE WHEN is_friend THEN rider_status END AS "rider_status: _",
-               is_live AS "is_live!"
+               is_ended, is_live AS "is_live!"
            FROM live_positions
            JOIN users ON users.id = user_id
            CROSS JOIN LATERAL (

@@ -44,7 +44,7 @@ async fn returns_every_published_value(pool: PgPool) {
         "lat": 46.5, "lon": 7.25, "accuracyM": 4.0, "altM": 430.0, "speedMs": 9.5,
         "climbMs": -0.25, "avgSpeedMs": 7.5, "distanceM": 1200.0, "ascentM": 12.0, "descentM": 8.0,
         "maxSpeedMs": 14.0, "maxAltM": 436.0, "maxClimbMs": 1.5,
-        "batteryPct": 64, "riderStatus": "ok",
+        "batteryPct": 64, "riderStatus": "ok", "isEnded": false,
     });
     let expected_track = json!([{
         "sequenceNumber": 0, "t": updated_at, "lat": 46.5, "lon": 7.25, "altM": 430.0, "speedMs": 9.5,

@@ -63,6 +63,17 @@ async fn ok_during_live_keeps_the_position(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn kept_position_is_marked_as_ended(pool: PgPool) {
+    let rider = TestApp::new(pool).create_user("Mia").await;
+    let session = LiveSession::start(&rider).await;
+    session.set_status("needs_pickup").await;
+
+    session.end(0).await;
+
+    assert_eq!(rider.fetch_own_detail().await["position"]["isEnded"], true);
+}
+
+#[sqlx::test]
 async fn ok_after_the_end_removes_position_and_track(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
