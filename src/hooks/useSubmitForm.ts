@@ -19,6 +19,8 @@ export function useSubmitForm<Values extends FieldValues>(
   const submitValues = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
+      // Saved values no longer count as `isDirty`.
+      form.reset(values);
     } catch (error) {
       reportFailure(error);
       const field = String(getFailureField(error, 'field'));

@@ -21,7 +21,6 @@ export function ProfileNameRow() {
   // The form outlives the sheet, so closing it keeps what was typed.
   const form = useSubmitForm(schema, { displayName }, async (values) => {
     await settings.update(values);
-    form.reset(values);
     setIsEditing(false);
   });
 
