@@ -9,6 +9,23 @@ use crate::{
     statistics::Statistics,
 };
 
+/// A checked query of the `SessionRow`s of user `$1`. `$clauses` continues its `WHERE` clause.
+macro_rules! select_sessions {
+    ($clauses:literal, $($parameter:expr),+ $(,)?) => {
+        sqlx::query_as!(
+            SessionRow,
+            r#"SELECT id, sport AS "sport: _", title, started_at, ended_at, live, point_count,
+                   distance_m, moving_time_s, avg_speed_ms, max_speed_ms, max_alt_m, max_climb_ms,
+                   ascent_m, descent_m, thumbnail_polyline,
+                   (SELECT count(object_id) FROM photos
+                    WHERE user_id = $1 AND session_id = sessions.id) AS "photo_count!"
+               FROM sessions
+               WHERE user_id = $1 "# + $clauses,
+            $($parameter),+
+        )
+    };
+}
+
 /// Returns up to `limit` sessions that follow `cursor`, newest first.
 pub async fn fetch_sessions(
     executor: impl PgExecutor<'_>,
@@ -16,17 +33,10 @@ pub async fn fetch_sessions(
     cursor: Option<SessionCursor>,
     limit: u16,
 ) -> sqlx::Result<Vec<Session>> {
-    let rows = sqlx::query_as!(
-        SessionRow,
-        r#"SELECT id, sport AS "sport: _", title, started_at, ended_at, live, point_count,
-               distance_m, moving_time_s, avg_speed_ms, max_speed_ms, max_alt_m, max_climb_ms,
-               ascent_m, descent_m, thumbnail_polyline,
-               (SELECT count(object_id) FROM photos WHERE user_id = $1 AND session_id = sessions.id)
-                   AS "photo_count!"
-           FROM sessions
-           WHERE user_id = $1 AND (started_at, id) < (coalesce($2::timestamptz, 'infinity'), $3)
-           ORDER BY started_at DESC, id DESC
-           LIMIT $4"#,
+    let rows = select_sessions!(
+        "AND (started_at, id) < (coalesce($2::timestamptz, 'infinity'), $3)
+         ORDER BY started_at DESC, id DESC
+         LIMIT $4",
         user_id,
         cursor.map(|cursor| cursor.started_at),
         cursor.map_or(Uuid::max(), |cursor| cursor.id),
@@ -42,20 +52,9 @@ pub async fn find_session(
     user_id: Uuid,
     session_id: Uuid,
 ) -> sqlx::Result<Option<Session>> {
-    let row = sqlx::query_as!(
-        SessionRow,
-        r#"SELECT id, sport AS "sport: _", title, started_at, ended_at, live, point_count,
-               distance_m, moving_time_s, avg_speed_ms, max_speed_ms, max_alt_m, max_climb_ms,
-               ascent_m, descent_m, thumbnail_polyline,
-               (SELECT count(object_id) FROM photos WHERE user_id = $1 AND session_id = sessions.id)
-                   AS "photo_count!"
-           FROM sessions
-           WHERE user_id = $1 AND id = $2"#,
-        user_id,
-        session_id,
-    )
-    .fetch_optional(executor)
-    .await?;
+    let row = select_sessions!("AND id = $2", user_id, session_id)
+        .fetch_optional(executor)
+        .await?;
     Ok(row.map(Session::from))
 }
 
