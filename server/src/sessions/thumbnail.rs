@@ -9,11 +9,12 @@ const POLYLINE_PRECISION: u32 = 5;
 
 /// Encodes the points that best keep the track's shape. `points` must not be empty.
 pub fn encode_thumbnail(points: &[TrackPoint]) -> anyhow::Result<String> {
-    let lon_scale = points[0].lat.to_radians().cos();
+    let origin = points[0];
+    let lon_scale = origin.lat.to_radians().cos();
     let projected: Vec<_> = points
         .iter()
         .map(|point| Coord {
-            x: point.lon * lon_scale,
+            x: wrap_longitude(point.lon - origin.lon) * lon_scale,
             y: point.lat,
         })
         .collect();
@@ -25,6 +26,11 @@ pub fn encode_thumbnail(points: &[TrackPoint]) -> anyhow::Result<String> {
         coordinates,
         POLYLINE_PRECISION,
     )?)
+}
+
+/// Maps to the range from -180° to 180°, so that a track across the antimeridian is continuous.
+fn wrap_longitude(lon: f64) -> f64 {
+    (lon + 180.0).rem_euclid(360.0) - 180.0
 }
 
 /// Douglas-Peucker bounded by a point count instead of a tolerance. Sampling at a fixed interval

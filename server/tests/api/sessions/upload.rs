@@ -1,4 +1,5 @@
 use futures_util::future::join_all;
+use geo_types::Coord;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -201,6 +202,12 @@ async fn refuses_a_body_over_10_mib(pool: PgPool) {
     response.await.assert_error(413, "payload_too_large");
 }
 
+fn decode_thumbnail(response: &TestResponse) -> Vec<Coord> {
+    let session = response.assert_status(201).parse_json();
+    let encoded = session["thumbnailPolyline"].as_str().unwrap();
+    polyline::decode_polyline(encoded, 5).unwrap().0
+}
+
 #[sqlx::test]
 async fn thumbnail_keeps_a_one_point_turn_within_100_points(pool: PgPool) {
     let response = upload_edited_session(pool, |body| {
@@ -210,12 +217,33 @@ async fn thumbnail_keeps_a_one_point_turn_within_100_points(pool: PgPool) {
         body["points"][333]["lon"] = json!(7.001);
     });
 
-    let session = response.await.parse_json();
-    let thumbnail = polyline::decode_polyline(session["thumbnailPolyline"].as_str().unwrap(), 5)
-        .unwrap()
-        .0;
+    let thumbnail = decode_thumbnail(&response.await);
     assert_eq!(thumbnail.len(), 100);
     assert_eq!(thumbnail[0].x_y(), (7.0, 46.0));
     assert!(thumbnail.is_sorted_by_key(|coordinate| coordinate.y));
     assert!(thumbnail.iter().any(|coordinate| coordinate.x > 7.0009));
+}
+
+#[sqlx::test]
+async fn thumbnail_keeps_a_turn_of_a_track_along_the_antimeridian(pool: PgPool) {
+    let response = upload_edited_session(pool, |body| {
+        *body = SessionBuilder::default()
+            .with_point_count(1000)
+            .build_body();
+        let points = body["points"].as_array_mut().unwrap();
+        for (point, lon) in points
+            .iter_mut()
+            .zip([179.999_99, -179.999_99].iter().cycle())
+        {
+            point["lon"] = json!(lon);
+        }
+        points[333]["lon"] = json!(-179.999);
+    });
+
+    let thumbnail = decode_thumbnail(&response.await);
+    assert!(
+        thumbnail
+            .iter()
+            .any(|coordinate| coordinate.x.abs() < 179.9991)
+    );
 }
