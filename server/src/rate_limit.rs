@@ -87,12 +87,9 @@ impl FromRequestParts<AppState> for AuthRateLimit {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let address = get_client_network(parts, state.config.trusted_proxy_count)?;
-        state
-            .rate_limits
-            .auth_by_address
-            .count_request(&address)
-            .map(|()| Self)
+        let network = get_client_network(parts, state.config.trusted_proxy_count)?;
+        state.rate_limits.auth_by_address.count_request(&network)?;
+        Ok(Self)
     }
 }
 
@@ -103,12 +100,12 @@ impl FromRequestParts<AppState> for PublicRateLimit {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let address = get_client_network(parts, state.config.trusted_proxy_count)?;
+        let network = get_client_network(parts, state.config.trusted_proxy_count)?;
         state
             .rate_limits
             .public_by_address
-            .count_request(&address)
-            .map(|()| Self)
+            .count_request(&network)?;
+        Ok(Self)
     }
 }
 

@@ -29,6 +29,11 @@ async fn get_me_with_issued_token(app: &TestApp, response: &TestResponse) -> Tes
         .await
 }
 
+async fn create_valid_claims(app: &TestApp) -> Claims {
+    let user = app.create_user("Mia").await;
+    app.state.token_codec.decode_token(&user.token).unwrap()
+}
+
 #[sqlx::test]
 async fn sign_up_issues_a_token_for_the_new_account(pool: PgPool) {
     let app = TestApp::new(pool);
@@ -139,11 +144,7 @@ async fn token_of_suspended_user_is_refused(pool: PgPool) {
 #[sqlx::test]
 async fn token_signed_with_another_secret_is_refused(pool: PgPool) {
     let app = TestApp::new(pool);
-    let claims = app
-        .state
-        .token_codec
-        .decode_token(&app.create_user("Mia").await.token)
-        .unwrap();
+    let claims = create_valid_claims(&app).await;
     let other_codec = TokenCodec::new("another secret of at least 32 bytes").unwrap();
 
     let client = app.create_client(&other_codec.encode_token(&claims).unwrap());
@@ -154,11 +155,7 @@ async fn token_signed_with_another_secret_is_refused(pool: PgPool) {
 #[sqlx::test]
 async fn expired_token_is_refused(pool: PgPool) {
     let app = TestApp::new(pool);
-    let claims = app
-        .state
-        .token_codec
-        .decode_token(&app.create_user("Mia").await.token)
-        .unwrap();
+    let claims = create_valid_claims(&app).await;
     let expired_claims = Claims {
         expires_at: Utc::now() - TimeDelta::hours(1),
         ..claims

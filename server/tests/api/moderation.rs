@@ -27,13 +27,13 @@ impl ReportedScore {
             reporter,
             session,
         };
-        case.report(json!(session.id), "Recorded\nin a car")
+        case.send_report(json!(session.id), "Recorded\nin a car")
             .await
             .assert_status(204);
         case
     }
 
-    fn report(&self, session_id: Value, reason: &str) -> TestRequest {
+    fn send_report(&self, session_id: Value, reason: &str) -> TestRequest {
         let body = json!({ "userId": self.rider.id, "sessionId": session_id, "reason": reason });
         self.reporter.post("/reports").json(body)
     }
@@ -78,7 +78,7 @@ impl ReportedScore {
 async fn lists_reports_of_scores_and_of_users(pool: PgPool) {
     let case = ReportedScore::create(pool).await;
 
-    case.report(Value::Null, "Offensive name")
+    case.send_report(Value::Null, "Offensive name")
         .await
         .assert_status(204);
 
@@ -95,7 +95,9 @@ async fn repeated_report_is_stored_once(pool: PgPool) {
     let case = ReportedScore::create(pool).await;
 
     for session_id in [json!(case.session.id), Value::Null, Value::Null] {
-        case.report(session_id, "Cheating").await.assert_status(204);
+        case.send_report(session_id, "Cheating")
+            .await
+            .assert_status(204);
     }
 
     assert_eq!(case.app.count_rows("reports").await, 2);
@@ -105,7 +107,7 @@ async fn repeated_report_is_stored_once(pool: PgPool) {
 async fn refuses_a_report_of_an_unknown_session(pool: PgPool) {
     let case = ReportedScore::create(pool).await;
 
-    case.report(json!(Uuid::new_v4()), "Cheating")
+    case.send_report(json!(Uuid::new_v4()), "Cheating")
         .await
         .assert_error(404, "not_found");
 }
@@ -114,7 +116,7 @@ async fn refuses_a_report_of_an_unknown_session(pool: PgPool) {
 async fn refuses_a_reason_with_a_terminal_escape_sequence(pool: PgPool) {
     let case = ReportedScore::create(pool).await;
 
-    case.report(Value::Null, "\x1b[2J")
+    case.send_report(Value::Null, "\x1b[2J")
         .await
         .assert_invalid_field("reason");
 }

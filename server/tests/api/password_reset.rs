@@ -36,11 +36,11 @@ impl ResetCase {
         mail.text.lines().find(is_code).unwrap().to_owned()
     }
 
-    fn confirm(&self, code: &str) -> TestRequest {
-        self.confirm_with(&self.user.email, code, NEW_PASSWORD)
+    fn confirm_code(&self, code: &str) -> TestRequest {
+        self.confirm_code_with(&self.user.email, code, NEW_PASSWORD)
     }
 
-    fn confirm_with(&self, email: &str, code: &str, new_password: &str) -> TestRequest {
+    fn confirm_code_with(&self, email: &str, code: &str, new_password: &str) -> TestRequest {
         let body = json!({ "email": email, "code": code, "newPassword": new_password });
         self.app.post("/auth/password-reset/confirm").json(body)
     }
@@ -51,9 +51,9 @@ impl ResetCase {
             .json(json!({ "email": self.user.email, "password": password }))
     }
 
-    async fn age_code(&self, minute_count: i32) {
+    async fn set_code_age(&self, age_minutes: i32) {
         sqlx::query("UPDATE password_resets SET created_at = now() - $1 * interval '1 minute'")
-            .bind(minute_count)
+            .bind(age_minutes)
             .execute(&self.app.state.pool)
             .await
             .unwrap();
@@ -83,7 +83,7 @@ async fn code_from_the_mail_replaces_the_password(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    case.confirm(&code).await.assert_status(200);
+    case.confirm_code(&code).await.assert_status(200);
 
     case.log_in(NEW_PASSWORD).await.assert_status(200);
     case.log_in(PASSWORD).await.assert_status(401);
@@ -94,7 +94,7 @@ async fn reset_issues_a_token_and_revokes_the_others(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    let login = case.confirm(&code).await.parse_json();
+    let login = case.confirm_code(&code).await.parse_json();
 
     case.app
         .create_client(login["token"].as_str().unwrap())
@@ -112,7 +112,7 @@ async fn ignores_spaces_in_the_code(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    case.confirm(&format!(" {} {} ", &code[..4], &code[4..]))
+    case.confirm_code(&format!(" {} {} ", &code[..4], &code[4..]))
         .await
         .assert_status(200);
 }
@@ -122,7 +122,7 @@ async fn code_works_once_even_for_concurrent_requests(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    let responses = join_all((0..3).map(|_| case.confirm(&code).into_future())).await;
+    let responses = join_all((0..3).map(|_| case.confirm_code(&code).into_future())).await;
 
     assert_eq!(
         responses
@@ -131,7 +131,7 @@ async fn code_works_once_even_for_concurrent_requests(pool: PgPool) {
             .count(),
         1
     );
-    case.confirm(&code)
+    case.confirm_code(&code)
         .await
         .assert_error(422, "invalid_reset_code");
 }
@@ -141,9 +141,9 @@ async fn code_expires_after_30_minutes(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    case.age_code(31).await;
+    case.set_code_age(31).await;
 
-    case.confirm(&code)
+    case.confirm_code(&code)
         .await
         .assert_error(422, "invalid_reset_code");
 }
@@ -155,12 +155,14 @@ async fn code_allows_5_attempts(pool: PgPool) {
         let code = case.request_code().await;
 
         for _ in 0..wrong_attempt_count {
-            case.confirm(WRONG_CODE)
+            case.confirm_code(WRONG_CODE)
                 .await
                 .assert_error(422, "invalid_reset_code");
         }
 
-        case.confirm(&code).await.assert_status(expected_status);
+        case.confirm_code(&code)
+            .await
+            .assert_status(expected_status);
     }
 }
 
@@ -171,7 +173,7 @@ async fn code_does_not_work_for_another_account(pool: PgPool) {
     let code = case.request_code().await;
 
     let response = case
-        .confirm_with(&other_user.email, &code, NEW_PASSWORD)
+        .confirm_code_with(&other_user.email, &code, NEW_PASSWORD)
         .await;
 
     response.assert_error(422, "invalid_reset_code");
@@ -182,11 +184,11 @@ async fn short_new_password_does_not_use_up_the_code(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
 
-    case.confirm_with(&case.user.email, &code, "short")
+    case.confirm_code_with(&case.user.email, &code, "short")
         .await
         .assert_invalid_field("newPassword");
 
-    case.confirm(&code).await.assert_status(200);
+    case.confirm_code(&code).await.assert_status(200);
 }
 
 #[sqlx::test]
@@ -194,7 +196,7 @@ async fn second_request_within_a_minute_keeps_the_first_code(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let code = case.request_code().await;
     // In the future, so that the result does not depend on the duration of the test.
-    case.age_code(-10).await;
+    case.set_code_age(-10).await;
 
     case.app
         .request_password_reset(&case.user.email)
@@ -202,19 +204,19 @@ async fn second_request_within_a_minute_keeps_the_first_code(pool: PgPool) {
         .assert_status(204);
 
     assert!(case.smtp_server.mails.is_empty());
-    case.confirm(&code).await.assert_status(200);
+    case.confirm_code(&code).await.assert_status(200);
 }
 
 #[sqlx::test]
 async fn later_request_replaces_the_code(pool: PgPool) {
     let mut case = ResetCase::create(pool).await;
     let first_code = case.request_code().await;
-    case.age_code(2).await;
+    case.set_code_age(2).await;
 
     let second_code = case.request_code().await;
 
-    case.confirm(&first_code).await.assert_status(422);
-    case.confirm(&second_code).await.assert_status(200);
+    case.confirm_code(&first_code).await.assert_status(422);
+    case.confirm_code(&second_code).await.assert_status(200);
 }
 
 #[sqlx::test]
@@ -227,11 +229,11 @@ async fn unknown_address_gets_the_same_responses_and_no_mail(pool: PgPool) {
         .await
         .assert_status(204);
     let refusal = case
-        .confirm_with("nobody@example.com", WRONG_CODE, NEW_PASSWORD)
+        .confirm_code_with("nobody@example.com", WRONG_CODE, NEW_PASSWORD)
         .await;
 
     assert!(case.smtp_server.mails.is_empty());
-    assert_eq!(refusal.body, case.confirm(WRONG_CODE).await.body);
+    assert_eq!(refusal.body, case.confirm_code(WRONG_CODE).await.body);
 }
 
 #[sqlx::test]
@@ -263,7 +265,7 @@ async fn job_deletes_only_expired_codes(pool: PgPool) {
     case.request_code().await;
 
     for (age_minutes, expected_row_count) in [(20, 1), (31, 0)] {
-        case.age_code(age_minutes).await;
+        case.set_code_age(age_minutes).await;
         delete_expired_codes(&pool).await.unwrap();
         assert_eq!(
             case.app.count_rows("password_resets").await,

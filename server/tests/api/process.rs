@@ -2,12 +2,14 @@
 
 use std::process::Command;
 
-use reqwest::{Client, Method};
+use axum::http::Method;
 use serde_json::{Value, json};
 use sqlx::{ConnectOptions, PgPool};
 use uuid::Uuid;
 
-use crate::util::{LiveSession, PASSWORD, ServerProcess, TestApp, build_position_body, wait_until};
+use crate::util::{
+    DatabaseLock, LiveSession, PASSWORD, ServerProcess, TestApp, build_position_body, wait_until,
+};
 
 async fn start_server(pool: &PgPool, variables: &[(&str, &str)]) -> ServerProcess {
     ServerProcess::start(pool.connect_options().to_url_lossy().as_str(), variables).await
@@ -30,6 +32,7 @@ fn missing_variable_stops_the_server_with_its_name() {
 async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
     let server = start_server(&pool, &[("RUST_LOG", "debug")]).await;
     let rider = TestApp::new(pool).create_user("Mia").await;
+    let remote_rider = rider.connect_to(&[&server]);
     let link = rider.enable_follow_link().await;
     let account = json!({ "email": rider.email, "password": PASSWORD, "displayName": "Mia" });
     let build_position =
@@ -55,14 +58,8 @@ async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
         (Method::GET, &link, Value::Null, 200),
         (Method::GET, &format!("/unknown{link}"), Value::Null, 404),
     ] {
-        let request = Client::new().request(method, format!("{}{path}", server.url));
-        let response = request
-            .bearer_auth(&rider.token)
-            .json(&body)
-            .send()
-            .await
-            .unwrap();
-        assert_eq!(response.status(), expected_status, "{path}");
+        let response = remote_rider.request(method, path).json(body).await;
+        assert_eq!(response.status, expected_status, "{path}");
     }
 
     let log = server.read_log();
@@ -83,21 +80,11 @@ async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
 #[sqlx::test]
 async fn shutdown_completes_the_request_in_flight(pool: PgPool) {
     let mut server = start_server(&pool, &[]).await;
-    let rider = TestApp::new(pool.clone()).create_user("Mia").await;
+    let app = TestApp::new(pool.clone());
+    let rider = app.create_user("Mia").await.connect_to(&[&server]);
     let session = LiveSession::start(&rider).await;
-    let mut blocking_transaction = pool.begin().await.unwrap();
-    sqlx::query("LOCK live_positions")
-        .execute(&mut *blocking_transaction)
-        .await
-        .unwrap();
-    let request = Client::new()
-        .put(format!("{}/live", server.url))
-        .bearer_auth(&rider.token);
-    let response = tokio::spawn(
-        request
-            .json(&build_position_body(session.id, 1, json!({})))
-            .send(),
-    );
+    let lock = DatabaseLock::acquire(&pool, "LOCK live_positions").await;
+    let response = tokio::spawn(session.publish(1).into_future());
     wait_until("the write waits for the lock", async || {
         let sql = "SELECT FROM pg_stat_activity
                    WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%unnest%'";
@@ -110,8 +97,8 @@ async fn shutdown_completes_the_request_in_flight(pool: PgPool) {
         server.read_log().find("shutting down")
     })
     .await;
-    blocking_transaction.rollback().await.unwrap();
+    lock.release().await;
 
-    assert_eq!(response.await.unwrap().unwrap().status(), 204);
+    response.await.unwrap().assert_status(204);
     assert!(server.wait_for_exit().await.success());
 }
