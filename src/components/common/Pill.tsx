@@ -10,11 +10,18 @@ interface PillProps {
   label: string;
   color?: ColorRole;
   icon?: IconName;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A status badge. */
-export function Pill({ label, color = 'secondaryText', icon, style }: PillProps) {
+export function Pill({
+  label,
+  color = 'secondaryText',
+  icon,
+  numberOfLines = 1,
+  style,
+}: PillProps) {
   const styles = useStyles();
   return (
     <View style={[styles.pill, style]}>
@@ -22,7 +29,7 @@ export function Pill({ label, color = 'secondaryText', icon, style }: PillProps)
       <AppText
         variant="captionStrong"
         color={color}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
