@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { FollowList } from '@/api/generated';
 import { Chip } from '@/components/common/Chip';
 import { ErrorView } from '@/components/common/ErrorView';
 import { RefreshFailureBanner } from '@/components/common/RefreshFailureBanner';
@@ -16,9 +17,10 @@ import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { usePolling } from '@/hooks/usePolling';
 import { FOLLOWED_RIDERS_REQUEST, useRiderList } from '@/hooks/useRiderList';
 import { useUserId } from '@/hooks/useUserId';
+import type { Rider } from '@/lib/riders/rider';
 import { useListFollowsQuery, useSearchUsersQuery } from '@/store/ridersApi';
 
-import { LiveFriends } from './LiveFriends';
+import { useLiveFriendRows } from './useLiveFriendRows';
 import { UserList } from './UserList';
 
 const HEADER = { title: 'Friends', navigation: 'menu' } as const;
@@ -59,7 +61,7 @@ function Friends() {
           clearButtonMode="always"
         />
       </View>
-      {query ? <SearchResults query={query} /> : <FollowLists />}
+      {query ? <SearchResults query={query} /> : <Follows />}
     </>
   );
 }
@@ -74,9 +76,7 @@ function SearchResults({ query }: { query: string }) {
   return <UserList users={data} emptyMessage={`No rider’s name contains “${query}”.`} />;
 }
 
-function FollowLists() {
-  const userId = useUserId();
-  const [tab, setTab] = useState<'following' | 'followers' | null>(null);
+function Follows() {
   const follows = useListFollowsQuery(undefined, { refetchOnReconnect: false });
   const live = useRiderList(FOLLOWED_RIDERS_REQUEST);
   usePolling(follows.refetch, FOLLOWS_POLL_INTERVAL_MS, useIsScreenActive());
@@ -95,54 +95,54 @@ function FollowLists() {
   }
 
   const { following, followers } = follows.data;
-  const refreshBanner = (
-    <RefreshFailureBanner error={live.error ?? follows.error} onRetry={retry} />
-  );
-  if (following.length + followers.length === 0) {
-    return (
-      <>
-        {refreshBanner}
+  return (
+    <>
+      <RefreshFailureBanner error={live.error ?? follows.error} onRetry={retry} />
+      {following.length + followers.length === 0 ? (
         <StateView
           icon="people-outline"
           title="Ride with friends"
           message="Search for a name above. When you follow each other you’re friends, and can find each other if one of you needs help."
         />
-      </>
-    );
-  }
-
-  const shownTab = tab ?? (following.length > 0 ? 'following' : 'followers');
-  const liveRiders = live.list?.riders.filter((rider) => rider.userId !== userId) ?? [];
-  return (
-    <>
-      {refreshBanner}
-      <UserList
-        users={follows.data[shownTab]}
-        isFollowerList={shownTab === 'followers'}
-        emptyMessage={
-          shownTab === 'followers'
-            ? 'No one follows you yet.'
-            : 'You don’t follow anyone yet. Search for a name above.'
-        }
-        header={
-          <>
-            <LiveFriends riders={liveRiders} />
-            <View style={styles.tabs}>
-              <Chip
-                label={`Following · ${following.length}`}
-                isSelected={shownTab === 'following'}
-                onPress={() => setTab('following')}
-              />
-              <Chip
-                label={`Followers · ${followers.length}`}
-                isSelected={shownTab === 'followers'}
-                onPress={() => setTab('followers')}
-              />
-            </View>
-          </>
-        }
-      />
+      ) : (
+        <FollowTabs follows={follows.data} riders={live.list?.riders ?? []} />
+      )}
     </>
+  );
+}
+
+/** The followed riders who have a position, then either the followed users or the followers. */
+function FollowTabs({ follows, riders }: { follows: FollowList; riders: readonly Rider[] }) {
+  const userId = useUserId();
+  const liveRows = useLiveFriendRows(riders.filter((rider) => rider.userId !== userId));
+  const [selectedTab, setSelectedTab] = useState<keyof FollowList | null>(null);
+  const tab = selectedTab ?? (follows.following.length > 0 ? 'following' : 'followers');
+
+  const tabRow = (
+    <View key="tabs" style={styles.tabs}>
+      <Chip
+        label={`Following · ${follows.following.length}`}
+        isSelected={tab === 'following'}
+        onPress={() => setSelectedTab('following')}
+      />
+      <Chip
+        label={`Followers · ${follows.followers.length}`}
+        isSelected={tab === 'followers'}
+        onPress={() => setSelectedTab('followers')}
+      />
+    </View>
+  );
+  return (
+    <UserList
+      leadingRows={[...liveRows, tabRow]}
+      users={follows[tab]}
+      isFollowerList={tab === 'followers'}
+      emptyMessage={
+        tab === 'followers'
+          ? 'No one follows you yet.'
+          : 'You don’t follow anyone yet. Search for a name above.'
+      }
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { isValidElement, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,13 +18,19 @@ import { UserRow } from './UserRow';
 interface UserListProps {
   users: readonly UserSummary[];
   emptyMessage: string;
-  header?: ReactElement;
+  /** Keyed rows above the users. Unlike a list header, each is mounted only while in view. */
+  leadingRows?: readonly ReactElement[];
   /** Offers remove, report and block in place of Unfollow. */
   isFollowerList?: boolean;
 }
 
 /** Users with the follow action that fits each. A row opens Rider Detail. */
-export function UserList({ users, emptyMessage, header, isFollowerList = false }: UserListProps) {
+export function UserList({
+  users,
+  emptyMessage,
+  leadingRows = [],
+  isFollowerList = false,
+}: UserListProps) {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const [sheet, setSheet] = useState<{ kind: 'follow' | 'actions'; user: UserSummary } | null>(
@@ -32,7 +38,7 @@ export function UserList({ users, emptyMessage, header, isFollowerList = false }
   );
   const closeSheet = () => setSheet(null);
 
-  const renderUser = ({ item: user }: { item: UserSummary }) => {
+  const renderUser = (user: UserSummary) => {
     const followLabel = user.isFollower ? 'Follow back' : 'Follow';
     return (
       <UserRow
@@ -63,9 +69,10 @@ export function UserList({ users, emptyMessage, header, isFollowerList = false }
   return (
     <>
       <FlashList
-        data={users}
-        keyExtractor={(user) => user.id}
-        renderItem={renderUser}
+        data={[...leadingRows, ...users]}
+        keyExtractor={(item) => (isValidElement(item) ? String(item.key) : item.id)}
+        getItemType={(item) => (isValidElement(item) ? 'leading' : 'user')}
+        renderItem={({ item }) => (isValidElement(item) ? item : renderUser(item))}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -73,11 +80,12 @@ export function UserList({ users, emptyMessage, header, isFollowerList = false }
           paddingHorizontal: spacing.lg,
           paddingBottom: insets.bottom + spacing.lg,
         }}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          <AppText color="secondaryText" style={styles.empty}>
-            {emptyMessage}
-          </AppText>
+        ListFooterComponent={
+          users.length === 0 ? (
+            <AppText color="secondaryText" style={styles.empty}>
+              {emptyMessage}
+            </AppText>
+          ) : null
         }
       />
       {sheet?.kind === 'follow' && <FollowSheet user={sheet.user} onClose={closeSheet} />}

@@ -2,7 +2,7 @@ import { offsetCoordinate } from '@/utils/geodesy';
 
 import { buildRider, FIX_TIME_MS, LAKE } from '../../../dev/testing/riderFixtures';
 
-import { orderRiders } from './riderOrder';
+import { groupRidersByUrgency, orderRiders } from './riderOrder';
 
 const far = buildRider({ userId: 'far', ...offsetCoordinate(LAKE, 400, 0) });
 const near = buildRider({ userId: 'near', ...offsetCoordinate(LAKE, 0, 100) });
@@ -23,5 +23,17 @@ describe('orderRiders', () => {
 
   it('moves silent riders to the end', () => {
     expect(orderRiders([silent, far], 'speed', LAKE, FIX_TIME_MS)).toEqual([far, silent]);
+  });
+});
+
+describe('groupRidersByUrgency', () => {
+  it('puts requests first, then the live riders by distance, then the offline ones', () => {
+    const needingHelp = buildRider({ userId: 'help', riderStatus: 'needs_help' });
+
+    expect(groupRidersByUrgency([silent, far, near, needingHelp], LAKE, FIX_TIME_MS)).toEqual([
+      { title: 'Asking for you', riders: [needingHelp] },
+      { title: 'Live now', riders: [near, far] },
+      { title: 'Last known position', riders: [silent] },
+    ]);
   });
 });

@@ -2,7 +2,7 @@ import type { LiveSort } from '@/api/generated';
 import { type Coordinate, computeDistanceM } from '@/utils/geodesy';
 import type { Quantity } from '@/utils/units';
 
-import { isSilent, type Rider } from './rider';
+import { getAssistanceStatus, isSilent, type Rider, selectRidersNeedingAssistance } from './rider';
 import type { RiderMetric } from './riderMetrics';
 
 export const LIVE_SORTS = {
@@ -43,4 +43,20 @@ export function orderRiders(
     })
     .sort((a, b) => a.group - b.group || a.rank - b.rank)
     .map(({ rider }) => rider);
+}
+
+/** The non-empty sections of the Friends screen, the most urgent first. */
+export function groupRidersByUrgency(
+  riders: readonly Rider[],
+  ownPosition: Coordinate | null,
+  nowMs: number,
+): { title: string; riders: Rider[] }[] {
+  const otherRiders = orderRiders(riders, 'proximity', ownPosition, nowMs).filter(
+    (rider) => !getAssistanceStatus(rider),
+  );
+  return [
+    { title: 'Asking for you', riders: selectRidersNeedingAssistance(riders) },
+    { title: 'Live now', riders: otherRiders.filter((rider) => !isSilent(rider, nowMs)) },
+    { title: 'Last known position', riders: otherRiders.filter((rider) => isSilent(rider, nowMs)) },
+  ].filter((section) => section.riders.length > 0);
 }
