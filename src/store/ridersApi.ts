@@ -73,6 +73,8 @@ export const ridersApi = api
       getWatchedRider: build.query<WatchedRider, string>({
         ...providesRelations,
         keepUnusedDataFor: WATCHED_RIDER_RETENTION_S,
+        // `mergeLiveTrack` already keeps the unchanged points, without comparing each of them.
+        structuralSharing: false,
         async queryFn(userId, { extra, getState }, _options, sendRequest) {
           const previous = selectWatchedRider(getState(), userId);
           const reply = await sendRequest({

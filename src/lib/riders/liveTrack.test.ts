@@ -1,3 +1,9 @@
+import { themes } from '@/constants/theme';
+import { offsetCoordinate } from '@/utils/geodesy';
+
+import { LAKE } from '../../../dev/testing/riderFixtures';
+
+import { buildTrackPolylines } from '../analysis/trackPolylines';
 import { getTrackCursor, mergeLiveTrack } from './liveTrack';
 
 const buildPoints = (...sequenceNumbers) =>
@@ -31,6 +37,41 @@ describe('mergeLiveTrack', () => {
 
   it('returns the same object when no point is new', () => {
     expect(mergeLiveTrack(track, 'first', [])).toBe(track);
+  });
+});
+
+describe('a kiter at 25 m/s whose requests are delayed unevenly', () => {
+  const buildDelayedPoints = (delaysMs) =>
+    buildPoints(...delaysMs.keys()).map((point, index) => ({
+      ...point,
+      ...offsetCoordinate(LAKE, index * 125, 0),
+      t: new Date(index * 5000 + delaysMs[index]).toISOString(),
+    }));
+  const drawLines = ({ points }) => buildTrackPolylines(points, 'kite', themes.dark);
+
+  it('has no dashed line', () => {
+    const points = buildDelayedPoints([100, 100, 4500, 100, 100, 4000, 100, 100]);
+
+    const lines = drawLines(mergeLiveTrack(undefined, 'first', points));
+
+    expect(lines.map(({ isDashed }) => isDashed)).toEqual([false]);
+  });
+
+  it('has the same times whether the points arrive together or one by one', () => {
+    const points = buildDelayedPoints([100, 4500, 100, 100]);
+
+    const merged = points.reduce(
+      (current, point) => mergeLiveTrack(current, 'first', [point]),
+      undefined,
+    );
+
+    expect(merged).toEqual(mergeLiveTrack(undefined, 'first', points));
+  });
+
+  it('returns to the server’s times after a delay', () => {
+    const points = buildDelayedPoints([0, 1500, 0, 0, 0, 0]);
+
+    expect(mergeLiveTrack(undefined, 'first', points).points.at(-1).timestampMs).toBe(25_000);
   });
 });
 

@@ -1,9 +1,13 @@
 import type { LiveTrackPoint } from '@/api/generated';
 import type { TrackPoint } from '@/utils/trackPoint';
 
+import { MIN_POINT_INTERVAL_MS } from '../statistics/pointFilter';
+
+type NumberedPoint = TrackPoint & { sequenceNumber: number };
+
 export interface LiveTrack {
   sessionId: string;
-  points: readonly (TrackPoint & { sequenceNumber: number })[];
+  points: readonly NumberedPoint[];
 }
 
 export const NO_TRACK_POINTS: LiveTrack['points'] = [];
@@ -21,6 +25,21 @@ export function getTrackCursor(track: LiveTrack | undefined): TrackCursor {
     : {};
 }
 
+/**
+ * `t` includes the request's network delay, so a point after a delayed one can seem to follow it
+ * at an impossible speed. The recorder's minimum interval bounds how early it can have been.
+ */
+function toNumberedPoint(
+  { sequenceNumber, t, lat, lon, altM, speedMs }: LiveTrackPoint,
+  previous: NumberedPoint | undefined,
+): NumberedPoint {
+  const earliestTimeMs = previous
+    ? previous.timestampMs + (sequenceNumber - previous.sequenceNumber) * MIN_POINT_INTERVAL_MS
+    : -Infinity;
+  const timestampMs = Math.max(Date.parse(t), earliestTimeMs);
+  return { sequenceNumber, timestampMs, lat, lon, altM, accuracyM: null, speedMs };
+}
+
 /** Appends the unseen points; another session starts over. Returns `track` itself if unchanged. */
 export function mergeLiveTrack(
   track: LiveTrack | undefined,
@@ -29,8 +48,11 @@ export function mergeLiveTrack(
 ): LiveTrack {
   const base = track?.sessionId === sessionId ? track : { sessionId, points: [] };
   const lastSequenceNumber = base.points.at(-1)?.sequenceNumber ?? -1;
-  const newPoints = receivedPoints
-    .filter((point) => point.sequenceNumber > lastSequenceNumber)
-    .map(({ t, ...point }) => ({ ...point, timestampMs: Date.parse(t), accuracyM: null }));
-  return newPoints.length === 0 ? base : { sessionId, points: [...base.points, ...newPoints] };
+  const newPoints = receivedPoints.filter((point) => point.sequenceNumber > lastSequenceNumber);
+  if (newPoints.length === 0) return base;
+
+  const points = [...base.points];
+  for (const point of newPoints) points.push(toNumberedPoint(point, points.at(-1)));
+  // The store would otherwise visit and freeze each point.
+  return { sessionId, points: Object.freeze(points) };
 }

@@ -2,7 +2,7 @@ import type { TrackPoint } from '@/utils/trackPoint';
 
 export const MAX_ACCURACY_M = 30;
 /** 5 s sampling, with tolerance for jitter. */
-const MIN_POINT_INTERVAL_MS = 4500;
+export const MIN_POINT_INTERVAL_MS = 4500;
 
 export function hasValidCoordinate({ lat, lon }: TrackPoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && !(lat === 0 && lon === 0);
