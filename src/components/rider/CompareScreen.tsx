@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { useMemo } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { RefreshFailureBanner } from '@/components/common/RefreshFailureBanner';
@@ -9,24 +8,19 @@ import { ScrollContent } from '@/components/common/ScrollContent';
 import { StateView } from '@/components/common/StateView';
 import { AccountGate } from '@/components/live/AccountGate';
 import { AssistanceBanner } from '@/components/live/AssistanceBanner';
-import { createPositionMarker } from '@/components/map/mapMarkers';
-import { useLiveTrackPolylines } from '@/components/map/useLiveTrackPolylines';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useRecordingValues } from '@/hooks/useRecordingValues';
-import { useTheme } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
-import { buildTrackPolylines } from '@/lib/analysis/trackPolylines';
 import type { Recording } from '@/lib/recording/recording';
-import { type LiveTrack, NO_TRACK_POINTS } from '@/lib/riders/liveTrack';
 import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { compareRiders } from '@/lib/riders/riderMetrics';
 import { selectRecording } from '@/store/trackingSelectors';
 
-import { ComparisonTable, TRACK_COLORS } from './ComparisonTable';
-import { FittedMap } from './FittedMap';
+import { ComparisonMap } from './ComparisonMap';
+import { ComparisonTable } from './ComparisonTable';
 import { MissingRiderView } from './MissingRiderView';
 import { createRescueParameters } from './rescueParameters';
 import { RiderOfflineBanner } from './RiderOfflineBanner';
@@ -55,9 +49,9 @@ function Comparison({ userId }: { userId: string }) {
       {rider && !recording && <StartPrompt otherName={rider.displayName} />}
       {rider && recording && (
         <>
-          <BothTracksMap recording={recording} rider={rider} track={query.watched?.track} />
+          <ComparisonMap recording={recording} rider={rider} track={query.watched?.track} />
           <RefreshFailureBanner error={query.error} onRetry={query.refetch} />
-          <Values recording={recording} rider={rider} />
+          <ComparedValues recording={recording} rider={rider} />
         </>
       )}
     </Screen>
@@ -77,12 +71,7 @@ function StartPrompt({ otherName }: { otherName: string }) {
   );
 }
 
-interface SessionPair {
-  recording: Recording;
-  rider: Rider;
-}
-
-function Values({ recording, rider }: SessionPair) {
+function ComparedValues({ recording, rider }: { recording: Recording; rider: Rider }) {
   const preferences = useUnitPreferences();
   const nowMs = useCurrentTime(LIVE_POLL_INTERVAL_MS);
   const ownValues = useRecordingValues();
@@ -98,53 +87,5 @@ function Values({ recording, rider }: SessionPair) {
       {isSilent(rider, nowMs) && <RiderOfflineBanner />}
       <ComparisonTable rows={rows} otherName={rider.displayName} />
     </ScrollContent>
-  );
-}
-
-function BothTracksMap({
-  recording,
-  rider,
-  track,
-}: SessionPair & { track: LiveTrack | undefined }) {
-  const theme = useTheme();
-  const { earlierPoints, recentPoints } = recording.track;
-  const ownPoints = useMemo(
-    () => [...earlierPoints, ...recentPoints],
-    [earlierPoints, recentPoints],
-  );
-  const otherPoints = track?.points ?? NO_TRACK_POINTS;
-  const { lat, lon } = rider;
-
-  const otherPolylines = useLiveTrackPolylines(otherPoints, rider.sport, rider, {
-    idPrefix: 'other',
-    color: TRACK_COLORS.other,
-  });
-  const ownSport = recording.session.sport;
-  const ownPolylines = useMemo(
-    () =>
-      buildTrackPolylines(ownPoints, ownSport, theme, { idPrefix: 'own', color: TRACK_COLORS.own }),
-    [ownPoints, ownSport, theme],
-  );
-  const coordinates = useMemo(
-    () => [{ lat, lon }, ...otherPoints, ...ownPoints],
-    [lat, lon, otherPoints, ownPoints],
-  );
-
-  const markers = [
-    createPositionMarker({ lat, lon }, theme, {
-      id: 'rider-position',
-      color: TRACK_COLORS.other,
-      accessibilityLabel: `Position of ${rider.displayName}`,
-    }),
-    ...(recording.lastPoint
-      ? [createPositionMarker(recording.lastPoint, theme, { color: TRACK_COLORS.own })]
-      : []),
-  ];
-  return (
-    <FittedMap
-      coordinates={coordinates}
-      polylines={[...otherPolylines, ...ownPolylines]}
-      markers={markers}
-    />
   );
 }

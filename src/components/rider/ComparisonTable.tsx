@@ -17,7 +17,7 @@ type Side = 'own' | 'other';
 const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
 
 /** Bright in both themes: on the daylight map a track has a dark outline. */
-export const TRACK_COLORS = {
+export const SIDE_TRACK_COLORS = {
   own: themes.dark.colors[SIDE_COLORS.own],
   other: themes.dark.colors[SIDE_COLORS.other],
 };
@@ -53,7 +53,7 @@ function SideName({ side, name }: { side: Side; name: string }) {
   const styles = useStyles();
   return (
     <View style={[styles.side, side === 'other' && styles.reversed]}>
-      <View style={[styles.swatch, { backgroundColor: TRACK_COLORS[side] }]} />
+      <View style={[styles.swatch, { backgroundColor: SIDE_TRACK_COLORS[side] }]} />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
         {name}
       </AppText>
