@@ -2,9 +2,8 @@ import { readdir } from 'node:fs/promises';
 
 import { TEST_PASSWORD } from '../dev/seed/apiUser';
 import { expect, test } from './support/fixtures';
+import { fillField } from './support/formActions';
 import { pressButton } from './support/trackActions';
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('signs up and stays signed in after an offline relaunch', async ({ launchApp }) => {
   const app = await launchApp();

@@ -1,4 +1,5 @@
 import { defineScene, expect } from '../support/scene';
+import { closeSheet, pressButton } from '../support/trackActions';
 
 const RIVAL_NAMES = [
   'Jonas Weber',
@@ -23,16 +24,20 @@ defineScene('scores-offline', async ({ launchApp, createUser, captureState }) =>
   await expect(page.getByRole('button', { name: /^Your best/ })).toBeVisible();
   await captureState(page, 'scores-full');
 
-  await page.getByRole('button', { name: /Jonas Weber/ }).click();
+  await pressButton(page, /Jonas Weber/);
   await captureState(page, 'scores-actions');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
-  await page.getByRole('button', { name: 'Wind', exact: true }).click();
+  await pressButton(page, 'All time');
+  await captureState(page, 'scores-period');
+  await closeSheet(page);
+
+  await pressButton(page, 'Wind');
   await expect(page.getByText('No scores yet')).toBeVisible();
   await captureState(page, 'scores-empty');
 
   await page.route('**/scores*', (route) => route.fulfill({ status: 500 }));
-  await page.getByRole('button', { name: 'Kite', exact: true }).click();
+  await pressButton(page, 'Kite');
   await expect(page.getByText('Couldn’t refresh')).toBeVisible();
   await captureState(page, 'scores-refresh-failed');
 
