@@ -1,4 +1,4 @@
-import { XMLBuilder } from 'fast-xml-parser';
+import XMLBuilder from 'fast-xml-builder';
 
 import type { Sport } from '@/api/generated';
 import { wrapLongitude } from '@/utils/geodesy';
