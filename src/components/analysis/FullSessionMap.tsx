@@ -23,13 +23,13 @@ export function FullSessionMap({ session, initialAverageId }: FullSessionMapProp
     AVERAGE_WINDOW_IDS.find((id) => id === initialAverageId),
   );
 
-  if (!analysis?.path.length) {
+  if (!analysis?.drawing.path.length) {
     return <TrackPlaceholder isEmpty={analysis !== undefined} error={error} onRetry={refetch} />;
   }
   return (
     <>
       <SessionMap
-        analysis={analysis}
+        drawing={analysis.drawing}
         highlight={averageId && analysis.bestAverages[averageId]?.timeRange}
         extraMarkers={photoMarkers}
       />

@@ -46,8 +46,10 @@ export function SessionDetail({ session }: { session: LocalSession }) {
   const { averageId } = selection;
   const highlight = averageId && analysis?.bestAverages[averageId]?.timeRange;
   // A trim may have removed the selected point.
-  const cursor = points.find(({ timestampMs }) => timestampMs === selection.cursor?.timestampMs);
-  const isFlight = analysis?.colorScale.metric === 'climbMs';
+  const cursor =
+    selection.cursor &&
+    points.find(({ timestampMs }) => timestampMs === selection.cursor?.timestampMs);
+  const isFlight = analysis?.drawing.colorScale.metric === 'climbMs';
 
   function renderChart(metric: ChartMetric) {
     const series = analysis?.charts[metric];
@@ -71,7 +73,7 @@ export function SessionDetail({ session }: { session: LocalSession }) {
       <View style={{ height: useMapHeight() }}>
         {analysis && points.length > 0 ? (
           <SessionMap
-            analysis={analysis}
+            drawing={analysis.drawing}
             highlight={highlight}
             cursor={cursor}
             extraMarkers={photoMarkers}
@@ -110,7 +112,7 @@ export function SessionDetail({ session }: { session: LocalSession }) {
         <ShareSheet
           session={session}
           points={points}
-          lines={analysis?.lines ?? []}
+          lines={analysis?.drawing.lines ?? []}
           onClose={() => setIsSharing(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { spacing, type Theme } from '@/constants/theme';
 import type { MapMarker, MapPolyline } from '@/device/mapView';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import type { TimeRange } from '@/lib/analysis/chartSeries';
-import type { SessionAnalysis } from '@/lib/analysis/sessionAnalysis';
+import type { TrackDrawing } from '@/lib/analysis/sessionAnalysis';
 import { toMapPolylines, TRACK_WIDTH_PT, TRACK_Z_INDEX } from '@/lib/analysis/trackPolylines';
 import { fitRegion, type Coordinate } from '@/utils/geodesy';
 
@@ -14,7 +14,7 @@ import { createEndpointMarker, createPositionMarker } from '../map/mapMarkers';
 import { TrackLegend } from '../map/TrackLegend';
 
 interface SessionMapProps {
-  analysis: SessionAnalysis;
+  drawing: TrackDrawing;
   highlight?: TimeRange;
   cursor?: Coordinate | null;
   extraMarkers?: readonly MapMarker[];
@@ -46,7 +46,7 @@ function addHighlight(
 
 /** A finished track with its legend and its start and end marks. It fills its parent. */
 export function SessionMap({
-  analysis,
+  drawing,
   highlight,
   cursor,
   extraMarkers = [],
@@ -54,7 +54,7 @@ export function SessionMap({
 }: SessionMapProps) {
   const styles = useStyles();
   const theme = useTheme();
-  const { lines, path } = analysis;
+  const { lines, path } = drawing;
 
   const highlightedPath = useMemo(
     () =>
@@ -65,8 +65,8 @@ export function SessionMap({
     [highlight, path],
   );
   const region = useMemo(
-    () => (highlightedPath ? fitRegion(highlightedPath) : analysis.region),
-    [highlightedPath, analysis],
+    () => (highlightedPath ? fitRegion(highlightedPath) : drawing.region),
+    [highlightedPath, drawing],
   );
   const polylines = useMemo(() => {
     const track = toMapPolylines(lines, theme);
@@ -95,7 +95,7 @@ export function SessionMap({
     <View style={styles.root}>
       <AppMap region={region} padding={MAP_PADDING} polylines={polylines} markers={markers} />
       <View style={styles.overlay}>
-        <TrackLegend scale={analysis.colorScale} />
+        <TrackLegend scale={drawing.colorScale} />
         {action}
       </View>
     </View>

@@ -6,12 +6,13 @@ import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import type { ChartSeries } from '@/lib/analysis/chartSeries';
-import { analyseSession } from '@/lib/analysis/sessionAnalysis';
+import { buildTrackDrawing } from '@/lib/analysis/sessionAnalysis';
 import { getSessionValues } from '@/lib/analysis/sessionMetrics';
-import type { TrackSample } from '@/lib/analysis/trackProfile';
+import { buildTrackProfile, type TrackSample } from '@/lib/analysis/trackProfile';
 import {
   findCurrentTrim,
   moveTrimHandle,
+  sliceTrim,
   toTrimTimes,
   type TrimHandle,
   type TrimRange,
@@ -48,14 +49,18 @@ export function TrimEditor({ session, points, samples, series }: TrimEditorProps
   const { sport } = session;
 
   const settledRange = drag?.settledRange ?? range;
-  const analysis = useMemo(
-    () => analyseSession(points.slice(settledRange.startIndex, settledRange.endIndex + 1), sport),
+  const settledProfile = useMemo(
+    () => buildTrackProfile(sliceTrim(points, settledRange), sport),
     [points, settledRange, sport],
   );
+  const drawing = useMemo(() => buildTrackDrawing(settledProfile), [settledProfile]);
+  const statistics = drag
+    ? computeStatistics(sliceTrim(points, range), sport)
+    : settledProfile.statistics;
   const { startMs, endMs } = toTrimTimes(session, points, range);
   const trimmedSession = {
     ...session,
-    ...computeStatistics(points.slice(range.startIndex, range.endIndex + 1), sport),
+    ...statistics,
     startedAtMs: startMs,
     endedAtMs: endMs,
   };
@@ -76,7 +81,7 @@ export function TrimEditor({ session, points, samples, series }: TrimEditorProps
   return (
     <>
       <View style={{ height: useMapHeight() }}>
-        <SessionMap analysis={analysis} cursor={drag && points[range[drag.handle]]} />
+        <SessionMap drawing={drawing} cursor={drag && points[range[drag.handle]]} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
         <TrimChart

@@ -29,62 +29,65 @@ export interface ChartSeries {
 
 export const CHART_BUCKET_COUNT = 70;
 
-function findExtremes(first: ChartSample, samples: readonly ChartSample[]) {
-  let minimum = first;
-  let maximum = first;
-  for (const sample of samples) {
-    if (sample.value < minimum.value) minimum = sample;
-    if (sample.value > maximum.value) maximum = sample;
-  }
-  return { minimum, maximum };
+interface Extremes {
+  minimum: ChartSample;
+  maximum: ChartSample;
 }
 
-function splitSamples(
-  samples: readonly ChartSample[],
-  shouldSplit: (previousMs: number, timestampMs: number) => boolean,
-): [ChartSample, ...ChartSample[]][] {
-  const groups: [ChartSample, ...ChartSample[]][] = [];
-  let previousMs = 0;
-  for (const sample of samples) {
-    const { timestampMs } = sample.point;
-    const lastGroup = groups.at(-1);
-    if (!lastGroup || shouldSplit(previousMs, timestampMs)) groups.push([sample]);
-    else lastGroup.push(sample);
-    previousMs = timestampMs;
-  }
-  return groups;
+function extendExtremes(extremes: Extremes, sample: ChartSample): void {
+  if (sample.value < extremes.minimum.value) extremes.minimum = sample;
+  if (sample.value > extremes.maximum.value) extremes.maximum = sample;
 }
 
-/** Keeps both ends, and the lowest and highest sample of every `bucketDurationMs`. */
+/** A run of samples without a visible gap, and the extremes of each of its buckets. */
+interface Stretch {
+  first: ChartSample;
+  last: ChartSample;
+  buckets: (Extremes & { index: number })[];
+}
+
+/** Keeps both ends of each stretch, and the lowest and highest sample of every bucket. */
 function downsampleKeepingPeaks(
   samples: readonly ChartSample[],
   bucketDurationMs: number,
-): ChartSample[] {
-  const getBucketIndex = (timestampMs: number) => Math.floor(timestampMs / bucketDurationMs);
-  const buckets = splitSamples(
-    samples,
-    (previousMs, timestampMs) => getBucketIndex(previousMs) !== getBucketIndex(timestampMs),
-  );
-  const kept = new Set([samples[0], samples.at(-1)]);
-  for (const bucket of buckets) {
-    const { minimum, maximum } = findExtremes(bucket[0], bucket);
-    kept.add(minimum).add(maximum);
+): ChartSample[][] {
+  const visibleGapMs = Math.max(bucketDurationMs, MAX_CONTINUOUS_INTERVAL_S * 1000);
+  const stretches: Stretch[] = [];
+  let stretch: Stretch | undefined;
+  for (const sample of samples) {
+    const { timestampMs } = sample.point;
+    if (!stretch || timestampMs - stretch.last.point.timestampMs > visibleGapMs) {
+      stretch = { first: sample, last: sample, buckets: [] };
+      stretches.push(stretch);
+    }
+    stretch.last = sample;
+
+    const index = Math.floor(timestampMs / bucketDurationMs);
+    const bucket = stretch.buckets.at(-1);
+    if (bucket?.index === index) extendExtremes(bucket, sample);
+    else stretch.buckets.push({ index, minimum: sample, maximum: sample });
   }
-  return samples.filter((sample) => kept.has(sample));
+
+  return stretches.map(({ first, last, buckets }) => {
+    const peaks = buckets.flatMap(({ minimum, maximum }) => [minimum, maximum]);
+    return [...new Set([first, ...peaks, last])].sort(
+      (a, b) => a.point.timestampMs - b.point.timestampMs,
+    );
+  });
 }
 
 /** Speeds are capped at the session's maximum, so that a rejected spike does not reappear. */
 function listSpeedSamples({ samples, statistics }: TrackProfile): ChartSample[] {
   const speedSamples: ChartSample[] = [];
-  for (const [index, sample] of samples.entries()) {
+  samples.forEach((sample, index) => {
     // The first point takes the first segment's speed, so that the line starts at the left edge.
     const segment = index === 0 ? samples[1]?.segment : sample.segment;
-    if (!segment) continue;
+    if (!segment) return;
     speedSamples.push({
       point: sample.point,
       value: Math.min(segment.speedMs, statistics.maxSpeedMs),
     });
-  }
+  });
   return speedSamples;
 }
 
@@ -114,21 +117,17 @@ export function buildChartSeries(profile: TrackProfile, metric: ChartMetric): Ch
     return null;
   }
 
-  const bucketDurationMs = (endMs - startMs) / CHART_BUCKET_COUNT;
-  const visibleGapMs = Math.max(bucketDurationMs, MAX_CONTINUOUS_INTERVAL_S * 1000);
-  const stretches = splitSamples(
-    samples,
-    (previousMs, timestampMs) => timestampMs - previousMs > visibleGapMs,
-  ).map((stretch) => downsampleKeepingPeaks(stretch, bucketDurationMs));
-  const { minimum, maximum } = findExtremes(firstSample, samples);
+  const stretches = downsampleKeepingPeaks(samples, (endMs - startMs) / CHART_BUCKET_COUNT);
+  const extremes = { minimum: firstSample, maximum: firstSample };
+  for (const sample of stretches.flat()) extendExtremes(extremes, sample);
   const peak = metric === 'speedMs' ? findSpeedPeak(profile) : undefined;
   return {
     metric,
     timeRange: { startMs, endMs },
     samples,
     stretches,
-    minimum,
-    maximum: peak ?? maximum,
+    minimum: extremes.minimum,
+    maximum: peak ?? extremes.maximum,
   };
 }
 

@@ -77,7 +77,12 @@ function computeBlockColor(start = ZERO_TOTAL, end = ZERO_TOTAL): string | null 
   return getTrackColor((end.fractionSum - start.fractionSum) / segmentCount);
 }
 
-function findColorRuns(totals: readonly RunningTotal[], segmentsPerBlock: number): ColorRun[] {
+/** Null as soon as there are more than `maxRunCount`. */
+function findColorRuns(
+  totals: readonly RunningTotal[],
+  segmentsPerBlock: number,
+  maxRunCount: number,
+): ColorRun[] | null {
   const runs: ColorRun[] = [];
   for (let startIndex = 0; startIndex < totals.length - 1; startIndex += segmentsPerBlock) {
     const endIndex = Math.min(totals.length - 1, startIndex + segmentsPerBlock);
@@ -85,6 +90,7 @@ function findColorRuns(totals: readonly RunningTotal[], segmentsPerBlock: number
     const lastRun = runs.at(-1);
     if (lastRun?.color === color) lastRun.endIndex = endIndex;
     else runs.push({ startIndex, endIndex, color });
+    if (runs.length > maxRunCount) return null;
   }
   return runs;
 }
@@ -98,10 +104,10 @@ export function buildTrackLines(
   const samples = removePositionSpikes(allSamples);
   const totals = computeRunningTotals(samples, scale);
   let segmentsPerBlock = 1;
-  let runs = findColorRuns(totals, segmentsPerBlock);
-  while (runs.length > maxLineCount) {
+  let runs = findColorRuns(totals, segmentsPerBlock, maxLineCount);
+  while (!runs) {
     segmentsPerBlock = Math.ceil(segmentsPerBlock * BLOCK_GROWTH_FACTOR);
-    runs = findColorRuns(totals, segmentsPerBlock);
+    runs = findColorRuns(totals, segmentsPerBlock, maxLineCount);
   }
   return runs.map(({ startIndex, endIndex, color }) => {
     const path = samples.slice(startIndex, endIndex + 1).map(({ point }) => point);

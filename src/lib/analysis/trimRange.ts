@@ -26,6 +26,10 @@ export function findCurrentTrim(session: LocalSession, points: readonly TrackPoi
   };
 }
 
+export function sliceTrim(points: readonly TrackPoint[], range: TrimRange): TrackPoint[] {
+  return points.slice(range.startIndex, range.endIndex + 1);
+}
+
 /** Moves one handle to `index`, stopping at the track's ends and short of the other handle. */
 export function moveTrimHandle(
   range: TrimRange,
