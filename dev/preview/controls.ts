@@ -4,7 +4,7 @@ import type { AppServices } from '@/lib/appServices';
 import { createLocalSession } from '@/lib/sessions/localSession';
 import { insertSession } from '@/lib/sessions/sessionRepository';
 import { createThumbnailPolyline } from '@/lib/sessions/thumbnailPolyline';
-import { insertTrackPoints } from '@/lib/sessions/trackPointRepository';
+import { storePackedTrack } from '@/lib/sessions/trackPointRepository';
 import { computeStatistics } from '@/lib/statistics/statisticsAccumulator';
 
 import { createSampleSession, type SampleSessionOptions } from '../scenarios/sampleSession';
@@ -69,7 +69,7 @@ export function createPreviewControls(device: PreviewDevice, services: AppServic
       });
       await services.database.runTransaction(async (transaction) => {
         await insertSession(transaction, session);
-        await insertTrackPoints(transaction, session.id, points);
+        await storePackedTrack(transaction, session.id, points);
       });
       const { photoCount = 0 } = options;
       for (let index = 0; index < photoCount; index++) {

@@ -5,7 +5,7 @@ import { listPhotos } from '@/lib/photos/photoRepository';
 import { createLocalSession } from '@/lib/sessions/localSession';
 import { getSession, insertSession } from '@/lib/sessions/sessionRepository';
 import { createThumbnailPolyline } from '@/lib/sessions/thumbnailPolyline';
-import { insertTrackPoints } from '@/lib/sessions/trackPointRepository';
+import { storePackedTrack } from '@/lib/sessions/trackPointRepository';
 import { computeStatistics } from '@/lib/statistics/statisticsAccumulator';
 
 import { createTestDevice } from './testDevice';
@@ -40,7 +40,7 @@ export async function storeSession(services, { points = createSteadyTrack(), ...
     ...fields,
   });
   await insertSession(services.database, session);
-  await insertTrackPoints(services.database, session.id, points);
+  await storePackedTrack(services.database, session.id, points);
   services.sessionLibrary.notifyChanged();
   return session.id;
 }

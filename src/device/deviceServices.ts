@@ -106,7 +106,7 @@ export interface FileService {
   writeTemporaryFile(fileName: string, content: string | Uint8Array): Promise<string>;
 }
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** The subset of expo-sqlite's database that the app uses. */
 export interface SqlConnection {

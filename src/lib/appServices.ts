@@ -82,6 +82,7 @@ export function createAppServices(device: DeviceServices) {
     runDetached(settings.refresh());
     runDetached(sessionDownloader.refreshSessions());
     runDetached(sessionLibrary.deleteOrphanedPhotoFiles());
+    runDetached(sessionLibrary.packFinishedTracks());
   }
 
   device.network.watchOnline((value) => isOnline.set(value));

@@ -19,13 +19,21 @@ const TAGS_BY_SCOPE = {
   all: ['Photos', 'Sessions', 'Tracks'],
 } as const;
 
-async function readSessionTrack(services: AppServices, id: string): Promise<TrackPoint[]> {
+/** Frozen, because the reducer would otherwise visit and freeze each of its points. */
+type Track = readonly TrackPoint[];
+
+async function readSessionTrack(services: AppServices, id: string): Promise<Track> {
   const session = await services.sessionLibrary.getSession(id);
   if (!session) return [];
-  const storedPoints = await listTrackPoints(services.database, id);
-  if (storedPoints.length > 0 || !session.needsDownload) return storedPoints;
+  const storedPoints = await listTrackPoints(services.database, session);
+  if (storedPoints.length > 0 || !session.needsDownload) return Object.freeze(storedPoints);
   await services.sessionDownloader.downloadDetail(id);
-  return listTrackPoints(services.database, id);
+  return Object.freeze(await listTrackPoints(services.database, session));
+}
+
+async function readRecordedTrack(services: AppServices, id: string): Promise<Track> {
+  if (!(await services.sessionLibrary.getSession(id))) return [];
+  return Object.freeze(await listRecordedPoints(services.database, id));
 }
 
 const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all }).injectEndpoints({
@@ -36,15 +44,13 @@ const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all })
       providesTags: ['Sessions'],
     }),
     /** The points inside the trim. A track from another phone is downloaded and kept. */
-    getSessionTrack: build.query<TrackPoint[], string>({
+    getSessionTrack: build.query<Track, string>({
       queryFn: createLocalQuery(readSessionTrack),
       providesTags: ['Tracks'],
     }),
     /** Every recorded point, for choosing a trim. */
-    getRecordedTrack: build.query<TrackPoint[], string>({
-      queryFn: createLocalQuery(async ({ sessionLibrary, database }, id: string) =>
-        (await sessionLibrary.getSession(id)) ? listRecordedPoints(database, id) : [],
-      ),
+    getRecordedTrack: build.query<Track, string>({
+      queryFn: createLocalQuery(readRecordedTrack),
       providesTags: ['Tracks'],
     }),
     listPersonalBests: build.query<PersonalBest[], Sport>({

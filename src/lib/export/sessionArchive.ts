@@ -36,7 +36,7 @@ export async function writeSessionArchive(
     if (session.needsDownload && isServerAvailable) {
       await sessionDownloader.downloadDetail(session.id).catch(recordFailure);
     }
-    const points = await listTrackPoints(database, session.id);
+    const points = await listTrackPoints(database, session);
     if (points.length > 0) trackElements.push(buildGpxTrack(session, points));
   }
 

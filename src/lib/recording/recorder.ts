@@ -10,7 +10,7 @@ import { getRecordingSession, insertSession, updateSession } from '../sessions/s
 import { createThumbnailPolyline } from '../sessions/thumbnailPolyline';
 import { insertTrackPoints, listRecordedPoints } from '../sessions/trackPointRepository';
 import { selectPoints } from '../statistics/pointFilter';
-import type { Database } from '../storage/database';
+import { isStorageFullError, type Database } from '../storage/database';
 import { isClockSetBack, shiftSessionTimes } from './clockSetback';
 import { createDefaultTitle } from './defaultTitle';
 import { getLastActivityMs, type Recording } from './recording';
@@ -20,9 +20,6 @@ import { RecordingBuffer } from './recordingBuffer';
 const MAX_GAP_MS = 30 * 60_000;
 /** The true interval across a clock change is unknown, so it counts as one sampling interval. */
 const SETBACK_GAP_MS = 5000;
-
-/** SQLITE_FULL is the user's to resolve, and no fault of the app. */
-const isStorageFullError = (error: unknown) => String(error).includes('disk is full');
 
 interface RecorderDependencies {
   device: Pick<DeviceServices, 'clock' | 'location' | 'lifecycle' | 'crashReporter'> & {

@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing/sessionFixtures';
 import { setNetworkOnline, startTestServer } from '../../../dev/testing/testServer';
 import { listVisibleSessions } from './sessionRepository';
-import { listTrackPoints } from './trackPointRepository';
+import { listRecordedPoints } from './trackPointRepository';
 
 let server, auth, firstPhone, secondPhone, sessionId, photoBytes;
 
@@ -56,7 +56,7 @@ test('a second phone keeps the track and photo that it has opened', async () => 
   const uri = await secondPhone.photoStore.getPhotoUri(photo.id);
 
   expect(Buffer.from(secondPhone.device.files.getBytes(uri))).toEqual(photoBytes);
-  expect(await listTrackPoints(secondPhone.database, sessionId)).toEqual(createSteadyTrack());
+  expect(await listRecordedPoints(secondPhone.database, sessionId)).toEqual(createSteadyTrack());
 });
 
 test('every page of the list is fetched', async () => {

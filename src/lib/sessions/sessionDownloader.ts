@@ -25,7 +25,7 @@ import {
   updateSession,
 } from './sessionRepository';
 import { listTombstones } from './tombstoneRepository';
-import { insertTrackPoints, listTrackPoints } from './trackPointRepository';
+import { listRecordedPoints, storePackedTrack } from './trackPointRepository';
 
 /** The list is fetched whole, so unprompted refreshes are spaced out to save mobile data. */
 const DEFAULT_MAX_AGE_MS = 15 * 60_000;
@@ -82,7 +82,10 @@ export class SessionDownloader {
 
     await database.runTransaction(async (transaction) => {
       if (!(await getSession(transaction, id))) return;
-      await insertTrackPoints(transaction, id, detail.points.map(toLocalPoint));
+      // The phone that recorded the track keeps its own, which includes what a trim excludes.
+      if (!(await hasTrack(transaction, id))) {
+        await storePackedTrack(transaction, id, detail.points.map(toLocalPoint));
+      }
       const tombstones = await listTombstones(transaction, ownerId);
       for (const photo of detail.photos) {
         if (tombstones.has(photo.id) || (await getPhoto(transaction, photo.id))) continue;
@@ -156,9 +159,13 @@ export class SessionDownloader {
   }
 }
 
+async function hasTrack(executor: SqlExecutor, id: string): Promise<boolean> {
+  return (await listRecordedPoints(executor, id)).length > 0;
+}
+
 /** Makes whatever this phone holds of the session ready for another Upload. */
 async function revertUpload(executor: SqlExecutor, id: string): Promise<void> {
-  if ((await listTrackPoints(executor, id)).length === 0) return deleteSession(executor, id);
+  if (!(await hasTrack(executor, id))) return deleteSession(executor, id);
   await updateSession(executor, id, { status: 'saved', isOnServer: false, needsDownload: false });
   for (const photo of await listPhotos(executor, id)) {
     if (photo.hasFile) await updatePhoto(executor, photo.id, INITIAL_UPLOAD_FIELDS);

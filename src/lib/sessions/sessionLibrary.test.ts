@@ -39,7 +39,7 @@ describe('trimming', () => {
       distanceM: expect.closeTo(1200),
     });
     expect(decodeThumbnailPolyline(session.thumbnailPolyline)).toHaveLength(17);
-    expect(await listTrackPoints(phone.database, sessionId)).toEqual(points.slice(4, 21));
+    expect(await listTrackPoints(phone.database, session)).toEqual(points.slice(4, 21));
   });
 
   test('can be undone after several trims', async () => {
@@ -122,6 +122,7 @@ describe('a page of sessions', () => {
 
   test('reads no track points', async () => {
     await phone.database.run('DROP TABLE track_points');
+    await phone.database.run('DROP TABLE packed_tracks');
 
     const page = await readSessionPage(phone.database, auth.user.id, 20);
 

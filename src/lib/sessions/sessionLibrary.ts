@@ -5,7 +5,7 @@ import { getPhotoFileName } from '../photos/localPhoto';
 import { clearOrphanedPhotoId, listOrphanedPhotoIds } from '../photos/photoRepository';
 import type { RequestType } from '../requests/requestQueue';
 import { computeStatistics } from '../statistics/statisticsAccumulator';
-import type { SqlExecutor } from '../storage/database';
+import { isStorageFullError, type SqlExecutor } from '../storage/database';
 import { canTrim, type LocalSession } from './localSession';
 import { getSessionResource, type SessionContext } from './sessionContext';
 import { pickStatistics } from './sessionConversion';
@@ -19,7 +19,12 @@ import {
 } from './sessionRepository';
 import { createThumbnailPolyline } from './thumbnailPolyline';
 import { deleteTombstones, insertTombstone } from './tombstoneRepository';
-import { listTrackPoints } from './trackPointRepository';
+import {
+  listRecordedPoints,
+  listTrackPoints,
+  listUnpackedSessionIds,
+  storePackedTrack,
+} from './trackPointRepository';
 
 /** Each scope includes the ones before it: photo rows, session rows, then track points too. */
 export type ChangeScope = 'photos' | 'sessions' | 'all';
@@ -34,14 +39,11 @@ function getRemoteOwnerId(session: LocalSession): string | null {
   return session.status === 'saved' ? null : session.ownerId;
 }
 
-async function recomputeSummary(
-  executor: SqlExecutor,
-  { id, sport, needsDownload }: LocalSession,
-): Promise<void> {
-  const points = await listTrackPoints(executor, id);
-  if (needsDownload && points.length === 0) return;
-  await updateSession(executor, id, {
-    ...computeStatistics(points, sport),
+async function recomputeSummary(executor: SqlExecutor, session: LocalSession): Promise<void> {
+  const points = await listTrackPoints(executor, session);
+  if (session.needsDownload && points.length === 0) return;
+  await updateSession(executor, session.id, {
+    ...computeStatistics(points, session.sport),
     thumbnailPolyline: createThumbnailPolyline(points),
   });
 }
@@ -107,14 +109,16 @@ export class SessionLibrary {
       }
 
       const isWhole = startedAtMs === recordedStartedAtMs && endedAtMs === recordedEndedAtMs;
-      await updateSession(transaction, id, {
+      const bounds = {
         startedAtMs,
         endedAtMs,
         recordedStartedAtMs: isWhole ? null : recordedStartedAtMs,
         recordedEndedAtMs: isWhole ? null : recordedEndedAtMs,
-      });
-      await recomputeSummary(transaction, session);
+      };
+      await updateSession(transaction, id, bounds);
+      await recomputeSummary(transaction, { ...session, ...bounds });
     });
+    this.notifyChanged();
   }
 
   undoTrim(id: string): Promise<void> {
@@ -171,7 +175,22 @@ export class SessionLibrary {
     }
   }
 
-  /** Runs `change` in a transaction, unless the session is no longer visible. */
+  /** Never rejects: a track that cannot be packed stays readable, and the next call tries again. */
+  async packFinishedTracks(): Promise<void> {
+    const { database, device } = this.context;
+    try {
+      for (const id of await listUnpackedSessionIds(database)) {
+        await database.runTransaction(async (transaction) => {
+          const points = await listRecordedPoints(transaction, id);
+          if (points.length > 0) await storePackedTrack(transaction, id, points);
+        });
+      }
+    } catch (error) {
+      if (!isStorageFullError(error)) device.crashReporter.reportError(error);
+    }
+  }
+
+  /** Runs `change` in a transaction, unless the session is no longer visible. Tracks stay cached. */
   async changeSession(
     id: string,
     change: (session: LocalSession, transaction: SqlExecutor) => Promise<void>,
@@ -180,7 +199,7 @@ export class SessionLibrary {
       const session = await this.getSession(id, transaction);
       if (session) await change(session, transaction);
     });
-    this.notifyChanged();
+    this.notifyChanged('sessions');
   }
 
   private async sendEdit({ sessionId, changes }: SessionEdit, ownerId: string): Promise<void> {

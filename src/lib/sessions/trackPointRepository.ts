@@ -1,16 +1,16 @@
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import type { SqlExecutor } from '../storage/database';
+import { isTrimmed, type LocalSession } from './localSession';
+import { packTrack, unpackTrack } from './packedTrack';
+
+// A recording appends one row per point. A finished track is packed into one BLOB, which takes half
+// the space and is read without converting each row to JavaScript.
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_INSERT = 500;
 
-const SELECT_POINTS = `
-  SELECT timestamp_ms AS timestampMs, lat, lon, alt_m AS altM, accuracy_m AS accuracyM,
-    speed_ms AS speedMs
-  FROM track_points`;
-
-/** A point whose timestamp the session already has is ignored. */
+/** For a recording in progress. A point whose timestamp the session already has is ignored. */
 export async function insertTrackPoints(
   executor: SqlExecutor,
   sessionId: string,
@@ -35,23 +35,56 @@ export async function insertTrackPoints(
   }
 }
 
-/** In time order, without the points that a trim excludes. */
-export function listTrackPoints(executor: SqlExecutor, sessionId: string): Promise<TrackPoint[]> {
-  return executor.getAll(
-    `${SELECT_POINTS} JOIN sessions ON sessions.id = session_id
-     WHERE session_id = ?
-       AND (recorded_started_at_ms IS NULL OR timestamp_ms BETWEEN started_at_ms AND ended_at_ms)
-     ORDER BY timestamp_ms`,
-    [sessionId],
+/** Replaces the session's rows with one BLOB. Call it in a transaction. */
+export async function storePackedTrack(
+  executor: SqlExecutor,
+  sessionId: string,
+  points: readonly TrackPoint[],
+): Promise<void> {
+  await executor.run('DELETE FROM track_points WHERE session_id = ?', [sessionId]);
+  await executor.run('INSERT OR REPLACE INTO packed_tracks (session_id, points) VALUES (?, ?)', [
+    sessionId,
+    packTrack(points),
+  ]);
+}
+
+/** The finished sessions whose points are still rows. */
+export async function listUnpackedSessionIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.getAll<{ id: string }>(
+    `SELECT id FROM sessions
+     WHERE id IN (SELECT DISTINCT session_id FROM track_points) AND status != 'recording'`,
   );
+  return rows.map(({ id }) => id);
 }
 
 /** In time order, whether or not the session is trimmed. */
-export function listRecordedPoints(
+export async function listRecordedPoints(
   executor: SqlExecutor,
   sessionId: string,
 ): Promise<TrackPoint[]> {
-  return executor.getAll(`${SELECT_POINTS} WHERE session_id = ? ORDER BY timestamp_ms`, [
-    sessionId,
-  ]);
+  // The rows are read first, so that a track that is packed between the statements is not missed.
+  const rows = await executor.getAll<TrackPoint>(
+    `SELECT timestamp_ms AS timestampMs, lat, lon, alt_m AS altM, accuracy_m AS accuracyM,
+       speed_ms AS speedMs
+     FROM track_points WHERE session_id = ? ORDER BY timestamp_ms`,
+    [sessionId],
+  );
+  if (rows.length > 0) return rows;
+  const [packed] = await executor.getAll<{ points: Uint8Array }>(
+    'SELECT points FROM packed_tracks WHERE session_id = ?',
+    [sessionId],
+  );
+  return packed ? unpackTrack(packed.points) : [];
+}
+
+/** In time order, without the points that a trim excludes. */
+export async function listTrackPoints(
+  executor: SqlExecutor,
+  session: LocalSession,
+): Promise<TrackPoint[]> {
+  const points = await listRecordedPoints(executor, session.id);
+  if (!isTrimmed(session)) return points;
+  return points.filter(
+    ({ timestampMs }) => timestampMs >= session.startedAtMs && timestampMs <= session.endedAtMs,
+  );
 }

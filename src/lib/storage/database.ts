@@ -10,6 +10,9 @@ export interface SqlExecutor {
   getAll<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
+/** SQLITE_FULL is the user's to resolve, and no fault of the app. */
+export const isStorageFullError = (error: unknown) => String(error).includes('disk is full');
+
 function createExecutor(connection: SqlConnection): SqlExecutor {
   return {
     run: async (sql, parameters = []) => {

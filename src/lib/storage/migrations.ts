@@ -77,4 +77,10 @@ export const MIGRATIONS: readonly string[] = [
     payload TEXT NOT NULL
   )
   `,
+  `
+  CREATE TABLE packed_tracks (
+    session_id TEXT PRIMARY KEY REFERENCES sessions (id) ON DELETE CASCADE,
+    points BLOB NOT NULL
+  )
+  `,
 ];

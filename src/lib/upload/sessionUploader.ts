@@ -86,7 +86,7 @@ export class SessionUploader {
 
   private async sendSession(session: LocalSession, ownerId: string): Promise<void> {
     const { account, database } = this.context;
-    const data = toSessionBody(session, await listTrackPoints(database, session.id));
+    const data = toSessionBody(session, await listTrackPoints(database, session));
     try {
       const request = { method: 'POST', url: '/sessions', data, timeout: SESSION_TIMEOUT_MS };
       const reply = await account.sendRequest<Session>(ownerId, request);
