@@ -11,7 +11,7 @@ export interface UserRow {
 export interface LiveSessionRow {
   userId: string;
   sessionId: string;
-  /** The token that published last. */
+  /** The token that started or resumed publishing. Its logout ends the session. */
   token: string | null;
   endedSequenceNumber: number;
   isReplaced: boolean;

@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { befriendUsers, describeContract, expectRefusal } from '../../testing/contractServers';
-import { createLivePositionBody } from '../requestBodies';
+import { createLivePositionBody, SEEDED_PASSWORD } from '../requestBodies';
 
-describeContract(({ signUp }) => {
+describeContract(({ createClient, signUp }) => {
   /** Publishes a first position. `publish` and `endLive` act on the same session. */
   async function goLive(values = {}) {
     const user = await signUp('Mara');
@@ -147,6 +147,18 @@ describeContract(({ signUp }) => {
     const rider = await goLive();
     await rider.post('/auth/logout');
     expect(await getPosition(await signUp(), rider)).toBeUndefined();
+  });
+
+  test('logout does not end a session that another token started', async () => {
+    const rider = await goLive();
+    const credentials = { email: rider.email, password: SEEDED_PASSWORD };
+    const nextLogin = createClient((await rider.post('/auth/login', credentials)).data.token);
+    const { sessionId } = rider;
+    await nextLogin.put('/live', createLivePositionBody({ sessionId, sequenceNumber: 1 }));
+
+    await nextLogin.post('/auth/logout');
+
+    expect(await getPosition(rider, rider)).toMatchObject({ sequenceNumber: 1 });
   });
 
   test('the list is sorted before it is limited', async () => {

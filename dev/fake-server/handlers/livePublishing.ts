@@ -41,7 +41,8 @@ function findPosition(tables: Tables, userId: string, sessionId: string) {
 
 function deletePositionIfEndedAndOk(tables: Tables, userId: string): void {
   const row = tables.livePositions.get(userId);
-  if (row?.position.isEnded && row.position.riderStatus === 'ok') tables.livePositions.delete(userId);
+  if (row?.position.isEnded && row.position.riderStatus === 'ok')
+    tables.livePositions.delete(userId);
 }
 
 function endSession(tables: Tables, session: LiveSessionRow, sequenceNumber: number): void {
@@ -72,12 +73,12 @@ export const livePublishingHandlers = {
     if (body.sequenceNumber <= session.endedSequenceNumber) return;
     if (session.isReplaced) throw new Refusal(409, 'live_session_replaced');
 
-    session.token = token;
     for (const earlier of tables.liveSessions.slice(0, tables.liveSessions.indexOf(session))) {
       if (earlier.userId === userId) earlier.isReplaced = true;
     }
 
     const previous = findPosition(tables, userId, body.sessionId);
+    if (!previous || previous.position.isEnded) session.token = token;
     if (previous && body.sequenceNumber <= previous.position.sequenceNumber) return;
     const position: LivePosition = {
       ...UNKNOWN_VALUES,
