@@ -40,9 +40,9 @@ async fn find_tables_containing(pool: &PgPool, text: &str) -> Vec<String> {
 
 /// Gives `user` a row in every table, and a relation in each direction to two other users.
 async fn use_every_feature(app: &TestApp, user: &TestUser) {
-    let (friend, rival) = (app.create_user("Tom").await, app.create_user("Ada").await);
+    let (friend, blocked_user) = (app.create_user("Tom").await, app.create_user("Ada").await);
     user.befriend(&friend).await;
-    for (source, target) in [(user, &rival), (&rival, user)] {
+    for (source, target) in [(user, &blocked_user), (&blocked_user, user)] {
         let report = json!({ "userId": target.id, "reason": "Cheating" });
         source
             .post("/reports")
