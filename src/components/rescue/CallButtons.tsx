@@ -16,9 +16,9 @@ interface CallButtonsProps {
   onCall(phoneNumber: string): void;
 }
 
-/** No-break spaces keep the number on one line. */
+/** No-break spaces keep the number on one line, and the dot off the start of a line. */
 function describeContact({ label, number }: RescueContact): string {
-  return `${label} · ${number.replaceAll(' ', '\u00A0')}`;
+  return `${label}\u00A0· ${number.replaceAll(' ', '\u00A0')}`;
 }
 
 export function CallButtons({

@@ -7,6 +7,7 @@ import type { RescuePosition } from '@/lib/rescue/rescuePosition';
 
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { IconButton } from '../common/IconButton';
 import { SheetFrame } from '../common/SheetFrame';
 import { CallButtons } from './CallButtons';
 import { CountryList } from './CountryList';
@@ -33,7 +34,7 @@ export function RescueSheet({ riderPosition, onClose }: RescueSheetProps) {
       <SheetFrame
         key="country"
         title="Where are you?"
-        accessory={<Chip label="Back" icon="chevron-back" onPress={closeCountryList} />}
+        accessory={<IconButton label="Back" icon="chevron-back" onPress={closeCountryList} />}
         onClose={closeCountryList}
       >
         <CountryList
@@ -48,7 +49,7 @@ export function RescueSheet({ riderPosition, onClose }: RescueSheetProps) {
     );
   }
 
-  const countryName = (chosenCountry ?? rescue.detectedCountry)?.name ?? 'Choose country';
+  const countryName = (chosenCountry ?? rescue.detectedCountry)?.name ?? 'Country';
   return (
     <SheetFrame
       key="rescue"

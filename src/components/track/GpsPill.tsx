@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -21,35 +22,43 @@ export function GpsPill() {
   const fix = useFreshFix(useAppSelector((state) => state.services.ownFix));
   const isPointOverdue = useHasExpired(recording?.valuesExpireAtMs ?? 0);
 
-  const appendAccuracy = (label: string, accuracyM: number | null) =>
-    accuracyM === null
-      ? label
-      : `${label} · ±${joinMeasurement(formatMeasurement('range', accuracyM, unitPreferences))}`;
+  function appendAccuracy(label: string, accuracyM: number | null): string {
+    if (accuracyM === null) return label;
+    const accuracy = joinMeasurement(formatMeasurement('range', accuracyM, unitPreferences));
+    return `${label} · ±${preventLineBreaks(accuracy)}`;
+  }
 
   if (recording?.isInterrupted) {
-    return <Pill icon="pause" color="warning" label="Interrupted" style={styles.pill} />;
+    return <WrappingPill icon="pause" color="warning" label="Interrupted" />;
   }
-  if (problem) return <Pill icon="location-outline" label="No location" style={styles.pill} />;
+  if (problem) return <WrappingPill icon="location-outline" label="No location" />;
   if (recording?.lastPoint && !isPointOverdue) {
     const label = appendAccuracy('Recording', recording.lastPoint.accuracyM);
-    return <Pill icon="radio-button-on" color="accent" label={label} style={styles.pill} />;
+    return <WrappingPill icon="radio-button-on" color="accent" label={label} />;
   }
   if (fix && (fix.accuracyM ?? 0) > MAX_ACCURACY_M) {
     const label = appendAccuracy('Weak GPS', fix.accuracyM);
-    return <Pill icon="warning-outline" color="warning" label={label} style={styles.pill} />;
+    return <WrappingPill icon="warning-outline" color="warning" label={label} />;
   }
   // Also with a good fix on screen: the task that records can stall by itself.
   if (recording?.lastPoint) return <LostSignalPill sinceMs={recording.lastPoint.timestampMs} />;
-  if (!fix) return <Pill icon="locate-outline" label="Searching for GPS…" style={styles.pill} />;
+  if (!fix) return <WrappingPill icon="locate-outline" label="Searching for GPS…" />;
 
   const label = appendAccuracy(recording ? 'Recording' : 'GPS ready', fix.accuracyM);
   const icon = recording ? 'radio-button-on' : 'locate-outline';
-  return <Pill icon={icon} color="accent" label={label} style={styles.pill} />;
+  return <WrappingPill icon={icon} color="accent" label={label} />;
 }
 
 function LostSignalPill({ sinceMs }: { sinceMs: number }) {
-  const label = `No GPS for ${formatAge((useCurrentTime() - sinceMs) / 1000)}`;
-  return <Pill icon="warning-outline" color="warning" label={label} style={styles.pill} />;
+  const age = preventLineBreaks(formatAge((useCurrentTime() - sinceMs) / 1000));
+  return <WrappingPill icon="warning-outline" color="warning" label={`No GPS for ${age}`} />;
 }
+
+/** With large text on a narrow phone, the label needs a second line beside the Live toggle. */
+function WrappingPill(props: Pick<ComponentProps<typeof Pill>, 'icon' | 'color' | 'label'>) {
+  return <Pill {...props} numberOfLines={2} style={styles.pill} />;
+}
+
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
 
 const styles = StyleSheet.create({ pill: { flexShrink: 1 } });
