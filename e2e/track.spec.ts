@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { parseFixesCsv } from '../dev/scenarios/fixesCsv';
+import { enlargeText } from './support/enlargeText';
 import { expect, test } from './support/fixtures';
 import {
   closeSheet,
@@ -61,7 +62,7 @@ test('a friend gets the landing position of a pilot who stops without signal', a
   await setRiderStatus(app.page, 'Need a pickup');
   await closeSheet(app.page);
   await pressButton(app.page, 'Stop');
-  await pressButton(app.page, 'Keep my position visible');
+  await pressButton(app.page, 'Stop anyway');
   await pressButton(app.page, 'Save');
   await expect(app.page).toHaveURL(/\/session\//);
 
@@ -87,4 +88,35 @@ test('the recording bar returns to the running session after a relaunch', async 
 
   await expect(app.page.getByLabel(/^Time: 1\d:/)).toBeVisible();
   await expect(app.page.getByRole('button', { name: 'Stop' })).toHaveCount(1);
+});
+
+test('the status panel opens and closes by a swipe', async ({ launchApp }) => {
+  const { page } = await launchApp({ account: 'guest' });
+  const handle = page.getByRole('button', { name: 'Status panel' });
+  async function swipePanel(distanceY: number) {
+    const speedTile = page.getByLabel(/^Speed:/);
+    await speedTile.hover();
+    const { x, y, width, height } = await speedTile.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2 + distanceY, { steps: 30 });
+    await page.mouse.up();
+  }
+
+  await swipePanel(-150);
+  await expect(handle).toHaveAttribute('aria-expanded', 'true');
+  await swipePanel(150);
+  await expect(handle).toHaveAttribute('aria-expanded', 'false');
+});
+
+test('the GPS badge stays whole at 320 pt with 200 % text', async ({ launchApp }) => {
+  const { page } = await launchApp({ account: 'guest' });
+  const badge = page.getByText(/^GPS ready/);
+  await expect(badge).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.evaluate(enlargeText);
+
+  const measureOverflow = (text: HTMLElement) =>
+    Math.max(text.scrollWidth - text.clientWidth, text.scrollHeight - text.clientHeight);
+  await expect.poll(() => badge.evaluate(measureOverflow)).toBe(0);
 });

@@ -24,6 +24,15 @@ defineScene('track-idle-offline', async ({ launchApp, createUser, captureState }
   return page;
 });
 
+defineScene('track-save-no-fix', async ({ launchApp, captureState }) => {
+  const { page } = await launchApp({ account: 'guest', settings: { gpsSource: 'none' } });
+  await expect(page.getByText('Searching for GPS…')).toBeVisible();
+  await captureState(page, 'track-searching');
+  await startRecording(page);
+  await pressButton(page, 'Stop');
+  return page;
+});
+
 defineScene('track-permission-background', async ({ launchApp, captureState }) => {
   const { page } = await launchApp({
     account: 'guest',
@@ -130,8 +139,10 @@ defineScene('track-status-after-stop', async ({ launchApp, createUser, captureSt
   await pressButton(page, 'View');
 
   await pressButton(page, 'Stop');
-  await captureState(page, 'track-status-before-stop');
+  await captureState(page, 'track-status-unsent-before-stop');
   await app.updateSettings({ network: 'online' });
+  await expect(page.getByText('Still need help?')).toBeVisible();
+  await captureState(page, 'track-status-before-stop');
   await pressButton(page, 'Keep my position visible');
   await pressButton(page, 'Save');
   await expect(page).toHaveURL(/session/);

@@ -8,6 +8,10 @@ export const selectIsRecording = (state: RootState) => state.services.recording 
 export const selectIsInterrupted = (state: RootState) =>
   state.services.recording?.isInterrupted ?? false;
 
+/** Whether the location task runs, which also retries urgent requests on a locked phone. */
+export const selectIsTaskRunning = (state: RootState) =>
+  selectIsRecording(state) && !selectIsInterrupted(state);
+
 /** The signed-in user's latest live session, which may have ended. */
 export function selectOwnLiveSession({ services }: RootState): LiveSession | null {
   return services.live?.ownerId === services.account.user?.id ? services.live : null;

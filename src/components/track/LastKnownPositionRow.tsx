@@ -9,7 +9,7 @@ import { useToast } from '@/hooks/useToast';
 import { useUserId } from '@/hooks/useUserId';
 import { LIVE_RESOURCE } from '@/lib/live/livePublisher';
 import { MAX_ONLINE_AGE_S } from '@/lib/riders/rider';
-import { selectIsLive, selectOwnLiveSession } from '@/store/trackingSelectors';
+import { selectIsLive } from '@/store/trackingSelectors';
 import { formatAge } from '@/utils/duration';
 
 import { ConfirmSheet } from '../common/ConfirmSheet';
@@ -35,7 +35,6 @@ function StoredPositionRow() {
   const { livePublisher, reportFailure } = useServices();
   const showToast = useToast();
   const userId = useUserId();
-  const ownSessionId = useAppSelector((state) => selectOwnLiveSession(state)?.sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
   const { data, error, isFetching, refetch } = api.useGetLiveRiderQuery(
     userId === null ? skipToken : { userId },
@@ -48,10 +47,10 @@ function StoredPositionRow() {
   }
   if (error || !data) return <ListRow {...ROW} description="None is stored." />;
 
-  const { userId: ownerId, sessionId, sequenceNumber, updatedAt } = data.position;
+  const { userId: ownerId, sessionId, sequenceNumber, updatedAt, isEnded } = data.position;
   const ageS = (Date.parse(data.serverTime) - Date.parse(updatedAt)) / 1000;
   // That phone's next position would undo the erasure, but not the reset of its status.
-  if (sessionId !== ownSessionId && ageS <= MAX_ONLINE_AGE_S) {
+  if (!isEnded && ageS <= MAX_ONLINE_AGE_S) {
     const description = 'You are live on another phone. Tap to check again.';
     return <ListRow {...ROW} description={description} onPress={() => void refetch()} />;
   }

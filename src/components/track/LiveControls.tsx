@@ -20,8 +20,14 @@ import { Pill } from '../common/Pill';
 import { Toggle } from '../common/Toggle';
 import { Touchable } from '../common/Touchable';
 
-/** Switching off is always possible. */
-export function LiveToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }) {
+interface LiveToggleProps {
+  isOn: boolean;
+  isBusy: boolean;
+  onPress(): void;
+}
+
+/** Switching off needs no account or connection. */
+export function LiveToggle({ isOn, isBusy, onPress }: LiveToggleProps) {
   const styles = useStyles();
   const canGoLive = useAppSelector((state) => {
     const { account, isOnline } = state.services;
@@ -35,7 +41,7 @@ export function LiveToggle({ isOn, onPress }: { isOn: boolean; onPress(): void }
         role="switch"
         aria-label="Live"
         aria-checked={isOn}
-        disabled={!isOn && !canGoLive}
+        disabled={isBusy || (!isOn && !canGoLive)}
         onPress={() => onPress()}
         style={styles.toggle}
       >

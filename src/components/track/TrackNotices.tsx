@@ -6,6 +6,7 @@ import {
   selectIsInterrupted,
   selectIsLivePaused,
   selectIsRecording,
+  selectIsTaskRunning,
   selectRunningLiveSession,
 } from '@/store/trackingSelectors';
 
@@ -23,14 +24,14 @@ export function TrackNotices({ openDialog }: { openDialog?(dialog: TrackDialog):
   const isReplaced = useAppSelector((state) => selectRunningLiveSession(state)?.isReplaced);
   const isStorageFull = useAppSelector((state) => state.services.recording?.hasUnsavedPoints);
   const batteryLevelPct = useAppSelector((state) => state.services.batteryLevelPct);
-  const isRunning = isRecording && !isInterrupted;
+  const isRunning = useAppSelector(selectIsTaskRunning);
 
   const createAction = (label: string, dialog: TrackDialog) =>
     openDialog && { label, onPress: () => openDialog(dialog) };
 
   return (
     <>
-      <RiderStatusBanner onChange={createAction('Change', { step: 'riderStatus' })?.onPress} />
+      <RiderStatusBanner action={createAction('Change', { step: 'riderStatus' })} />
       {isInterrupted && (
         <Banner
           icon="pause-circle-outline"

@@ -71,7 +71,11 @@ export function TrackScreen() {
         <View style={styles.mapOverlay}>
           <View style={[styles.overlayRow, styles.statusRow]}>
             <GpsPill />
-            <LiveToggle isOn={actions.isLiveOn} onPress={actions.toggleLive} />
+            <LiveToggle
+              isOn={actions.isLiveOn}
+              isBusy={actions.isStarting}
+              onPress={actions.toggleLive}
+            />
           </View>
           <View style={styles.overlayRow}>
             <LiveActions

@@ -1,29 +1,21 @@
 import { StyleSheet } from 'react-native';
 
-import { RIDER_STATUSES } from '@/constants/riderStatuses';
 import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useReturnToTrack } from '@/hooks/useReturnToTrack';
 import { selectOwnLiveSession } from '@/store/trackingSelectors';
 
-import { Banner } from '../common/Banner';
+import { RiderStatusBanner } from './RiderStatusBanner';
 
 /** On other screens than Track: a rider must not believe that an unsent call has arrived. */
 export function UnsentStatusBanner() {
   const returnToTrack = useReturnToTrack();
-  const liveSession = useAppSelector(selectOwnLiveSession);
-  if (liveSession?.statusDelivery !== 'pending' || liveSession.riderStatus === 'ok') return null;
-
-  const { label, icon, color } = RIDER_STATUSES[liveSession.riderStatus];
+  const isPending = useAppSelector(
+    (state) => selectOwnLiveSession(state)?.statusDelivery === 'pending',
+  );
+  if (!isPending) return null;
   return (
-    <Banner
-      tone={color}
-      icon={icon}
-      title={label}
-      message="not sent yet. Keep Gustline open."
-      action={{ label: 'View', onPress: returnToTrack }}
-      style={styles.banner}
-    />
+    <RiderStatusBanner action={{ label: 'View', onPress: returnToTrack }} style={styles.banner} />
   );
 }
 

@@ -70,6 +70,19 @@ describe('the toggle', () => {
     expect(getStoredLive()).toBeUndefined();
   });
 
+  it('waits while the recording starts', async () => {
+    const { device } = await renderSignedInTrack();
+    let finishStart;
+    device.location.startTask = () => new Promise((resolve) => (finishStart = resolve));
+
+    await pressControl('Start');
+    await waitUntil(() => expect(finishStart).toBeDefined());
+    expect(await findToggle()).toBeDisabled();
+
+    finishStart();
+    expect(await findToggle({ disabled: false })).toBeVisible();
+  });
+
   it('applies to one session when it is switched on before Start', async () => {
     const { device, getStoredLive } = await renderSignedInTrack();
     await goLive();
@@ -119,6 +132,15 @@ describe('rider status', () => {
     return app;
   }
 
+  async function renderNeedingPickupOffline() {
+    const app = await renderLiveTrack();
+    setNetworkOnline(app, false);
+    await pressControl("Your status: I'm OK");
+    await pressControl('Need a pickup', 'radio');
+    await pressControl('Close');
+    return app;
+  }
+
   it('shows whether the server has it', async () => {
     const app = await renderLiveTrack();
     setNetworkOnline(app, false);
@@ -132,17 +154,26 @@ describe('rider status', () => {
     expect(app.getStoredLive().position.riderStatus).toBe('needs_help');
   });
 
+  it('advises against Stop while the status has not been sent', async () => {
+    const { device } = await renderNeedingPickupOffline();
+    await pressControl('Stop');
+    await screen.findByText('Status not sent yet');
+
+    await pressControl('Keep recording');
+
+    await waitUntilTextIsGone('Status not sent yet');
+    expect(device.location.isTaskRunning).toBe(true);
+  });
+
   it('says on Session Detail that the status has not been sent', async () => {
-    setNetworkOnline(await renderLiveTrack(), false);
-    await pressControl("Your status: I'm OK");
-    await pressControl('Need a pickup', 'radio');
-    await pressControl('Close');
+    await renderNeedingPickupOffline();
 
     await pressControl('Stop');
-    await pressControl('Keep my position visible');
+    await pressControl('Stop anyway');
     await pressControl('Save');
 
-    expect(await screen.findByText(/not sent yet\. Keep Gustline open/)).toBeVisible();
+    await screen.findByRole('button', { name: 'View' });
+    expect(screen.getByText(/not sent yet\. Keep Gustline open/)).toBeVisible();
   });
 
   it('says that no rescue service is alerted, and opens the dialler', async () => {
@@ -164,8 +195,7 @@ describe('rider status', () => {
 
     await waitUntil(() =>
       expect(getStoredLive()).toMatchObject({
-        isEnded: true,
-        position: { riderStatus: 'needs_pickup' },
+        position: { isEnded: true, riderStatus: 'needs_pickup' },
       }),
     );
   });

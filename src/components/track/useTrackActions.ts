@@ -41,6 +41,8 @@ export function useTrackActions() {
   // Live that was switched on before Start applies to one session of that user.
   const [armedUserId, setArmedUserId] = useState<string | null>(null);
   const isLiveArmed = userId !== null && armedUserId === userId;
+  // Start acts on the toggle as it was at the press, so the toggle waits until it has finished.
+  const [isStarting, setIsStarting] = useState(false);
 
   function runAction(failureMessage: string, action: () => Promise<void>): void {
     action().catch((error: unknown) => {
@@ -52,12 +54,17 @@ export function useTrackActions() {
 
   /** Runs `action` if location access allows recording; otherwise explains, then calls `retry`. */
   function runWithLocation(retry: () => void, action: () => Promise<void>): void {
+    setIsStarting(true);
     runAction('Could not start recording. Check free storage and try again.', async () => {
-      if (findLocationProblem(await locationMonitor.refreshAccess())) {
-        return setDialog({ step: 'location', onReady: retry });
+      try {
+        if (findLocationProblem(await locationMonitor.refreshAccess())) {
+          return setDialog({ step: 'location', onReady: retry });
+        }
+        await action();
+        device.system.playHaptic('impact');
+      } finally {
+        setIsStarting(false);
       }
-      await action();
-      device.system.playHaptic('impact');
     });
   }
 
@@ -140,6 +147,7 @@ export function useTrackActions() {
 
   return {
     dialog,
+    isStarting,
     isLiveArmed,
     isLiveOn: isLive || isLiveArmed,
     needsAssistance,

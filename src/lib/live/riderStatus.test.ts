@@ -113,8 +113,7 @@ describe('after Stop', () => {
 
     await waitUntil(() =>
       expect(ride.getStoredLive()).toMatchObject({
-        isEnded: true,
-        position: { sequenceNumber: 5, riderStatus: 'needs_pickup' },
+        position: { isEnded: true, sequenceNumber: 5, riderStatus: 'needs_pickup' },
       }),
     );
     expect(ride.listPublished()).toHaveLength(2);

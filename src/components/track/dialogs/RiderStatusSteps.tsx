@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useRescueActions } from '@/hooks/useRescueActions';
 import { useServices } from '@/hooks/useServices';
 import type { LiveSession } from '@/lib/live/liveSession';
-import { selectOwnLiveSession } from '@/store/trackingSelectors';
+import { selectIsTaskRunning, selectOwnLiveSession } from '@/store/trackingSelectors';
 
 import { AppText } from '../../common/AppText';
 import { Banner } from '../../common/Banner';
@@ -20,12 +20,12 @@ const STATUS_OPTIONS = (Object.keys(RIDER_STATUSES) as RiderStatus[]).map((value
 });
 
 function DeliveryBanner({ riderStatus, statusDelivery, isEnabled }: LiveSession) {
+  const isTaskRunning = useAppSelector(selectIsTaskRunning);
   if (statusDelivery === 'failed') {
     return <Banner tone="danger" title="Not sent" message="call or send your position instead" />;
   }
   if (statusDelivery === 'pending') {
-    // Without a recording there is no location task to retry in the background.
-    const message = isEnabled ? 'Gustline keeps trying' : 'keep Gustline open to retry';
+    const message = isTaskRunning ? 'Gustline keeps trying' : 'keep Gustline open to retry';
     return <Banner icon="time-outline" title="Not sent yet" message={message} />;
   }
   if (riderStatus === 'ok' && !isEnabled) {
@@ -74,6 +74,15 @@ export function RiderStatusStep() {
   );
 }
 
+function OkButton({ variant, onProceed }: { variant: 'secondary' | 'plain'; onProceed(): void }) {
+  const { livePublisher, runDetached } = useServices();
+  const proceedAsOk = () => {
+    runDetached(livePublisher.setRiderStatus('ok'));
+    onProceed();
+  };
+  return <Button label="I'm OK now" variant={variant} onPress={proceedAsOk} />;
+}
+
 interface StatusCheckStepProps {
   cancelLabel: string;
   onProceed(): void;
@@ -82,11 +91,6 @@ interface StatusCheckStepProps {
 
 /** Asked before Live ends while the rider's status is not OK. */
 export function StatusCheckStep({ cancelLabel, onProceed, onClose }: StatusCheckStepProps) {
-  const { livePublisher, runDetached } = useServices();
-  const proceedAsOk = () => {
-    runDetached(livePublisher.setRiderStatus('ok'));
-    onProceed();
-  };
   return (
     <>
       <AppText color="secondaryText">
@@ -94,8 +98,26 @@ export function StatusCheckStep({ cancelLabel, onProceed, onClose }: StatusCheck
         your status, for 24 hours or until you say that you are OK.
       </AppText>
       <Button label="Keep my position visible" onPress={onProceed} />
-      <Button label="I'm OK now" variant="secondary" onPress={proceedAsOk} />
+      <OkButton variant="secondary" onProceed={onProceed} />
       <Button label={cancelLabel} variant="plain" onPress={onClose} />
+    </>
+  );
+}
+
+/** Asked in place of `StatusCheckStep` on Stop, which also ends the retries on a locked phone. */
+export function UnsentStatusStep({
+  onProceed,
+  onClose,
+}: Omit<StatusCheckStepProps, 'cancelLabel'>) {
+  return (
+    <>
+      <AppText color="secondaryText">
+        Your friends cannot see your status yet. While you record, Gustline keeps trying, also with
+        the phone locked. After Stop it tries only while the app is open.
+      </AppText>
+      <Button label="Keep recording" onPress={onClose} />
+      <Button label="Stop anyway" variant="secondary" onPress={onProceed} />
+      <OkButton variant="plain" onProceed={onProceed} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useRecordingValues } from '@/hooks/useRecordingValues';
+import { createDefaultTitle } from '@/lib/recording/defaultTitle';
 import { getLastActivityMs } from '@/lib/recording/recording';
 import { selectIsLive, selectRecording } from '@/store/trackingSelectors';
 import { formatAge } from '@/utils/duration';
@@ -70,6 +71,8 @@ export function InterruptedStep({ actions }: { actions: TrackActions }) {
   const isLive = useAppSelector(selectIsLive);
   if (!recording) return null;
 
+  const title = createDefaultTitle(recording.session.sport, recording.session.startedAtMs);
+  const age = formatAge((timeMs - getLastActivityMs(recording)) / 1000);
   const requestSave = () =>
     actions.needsAssistance
       ? actions.openDialog({ step: 'statusBeforeStop' })
@@ -77,8 +80,8 @@ export function InterruptedStep({ actions }: { actions: TrackActions }) {
   return (
     <>
       <AppText color="secondaryText">
-        Recording stopped {formatAge((timeMs - getLastActivityMs(recording)) / 1000)} ago. Save ends
-        the session at that point. Continue records from where you are now
+        “{title}” stopped recording {age} ago. Save ends the session at that point. Continue records
+        from where you are now
         {isLive ? ' and shares your position live again.' : '.'}
       </AppText>
       <SessionSummary />

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocationAccess } from '@/hooks/useLocationAccess';
-import { selectRunningRiderStatus } from '@/store/trackingSelectors';
+import {
+  selectIsInterrupted,
+  selectRunningLiveSession,
+  selectRunningRiderStatus,
+} from '@/store/trackingSelectors';
 
 import { Sheet } from '../../common/Sheet';
 import type { TrackActions } from '../useTrackActions';
@@ -13,7 +17,7 @@ import {
   LocationStep,
   NotificationsStep,
 } from './PermissionSteps';
-import { RiderStatusStep, StatusCheckStep } from './RiderStatusSteps';
+import { RiderStatusStep, StatusCheckStep, UnsentStatusStep } from './RiderStatusSteps';
 import { DiscardStep, InterruptedStep, SaveStep } from './SessionSteps';
 import type { TrackDialog } from './trackDialog';
 
@@ -21,7 +25,12 @@ import type { TrackDialog } from './trackDialog';
 export function TrackSheet({ actions }: { actions: TrackActions }) {
   const { problem } = useLocationAccess();
   const riderStatus = useAppSelector(selectRunningRiderStatus);
+  const isInterrupted = useAppSelector(selectIsInterrupted);
+  const isStatusPending = useAppSelector(
+    (state) => selectRunningLiveSession(state)?.statusDelivery === 'pending',
+  );
   const { closeDialog, openDialog } = actions;
+  const openSaveStep = () => openDialog({ step: 'save' });
   const statusQuestion = riderStatus === 'needs_help' ? 'Still need help?' : 'Still need a pickup?';
 
   function renderStep(dialog: TrackDialog): { title: string; content: ReactNode } {
@@ -49,12 +58,18 @@ export function TrackSheet({ actions }: { actions: TrackActions }) {
       case 'riderStatus':
         return { title: 'Your status', content: <RiderStatusStep /> };
       case 'statusBeforeStop':
+        if (isStatusPending && !isInterrupted) {
+          return {
+            title: 'Status not sent yet',
+            content: <UnsentStatusStep onProceed={openSaveStep} onClose={closeDialog} />,
+          };
+        }
         return {
           title: statusQuestion,
           content: (
             <StatusCheckStep
-              cancelLabel="Keep recording"
-              onProceed={() => openDialog({ step: 'save' })}
+              cancelLabel={isInterrupted ? 'Not now' : 'Keep recording'}
+              onProceed={isInterrupted ? actions.saveSession : openSaveStep}
               onClose={closeDialog}
             />
           ),
