@@ -9,6 +9,8 @@ import { TrackShape } from '../map/TrackShape';
 
 const SAMPLE_COUNT = 720;
 const RUN_COUNT = 9;
+/** Below this height the lines merge, so nothing is drawn. */
+const MIN_HEIGHT_PT = 96;
 
 /** Runs back and forth across the wind, fastest in the middle, with a gybe at each end. */
 const ARTWORK_LINES = buildArtworkLines(
@@ -28,7 +30,7 @@ export function TrackArtwork() {
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   return (
     <View aria-hidden style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
-      {size && (
+      {size && size.height >= MIN_HEIGHT_PT && (
         <View style={StyleSheet.absoluteFill}>
           <TrackShape
             lines={ARTWORK_LINES}

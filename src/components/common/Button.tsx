@@ -43,7 +43,12 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        background && { backgroundColor: colors[background] },
+        isLoading && styles.loading,
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator color={colors[content]} />
@@ -73,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.full,
   },
+  loading: { opacity: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

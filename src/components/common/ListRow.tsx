@@ -35,18 +35,19 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps) {
+  const contentColor = isDisabled ? 'secondaryText' : color;
   const isSwitch = isOn !== undefined;
   const indicator = isSwitch ? (
     <Toggle isOn={isOn} />
   ) : (
-    onPress && <Icon name="chevron-forward" size={18} color="secondaryText" />
+    onPress && !isDisabled && <Icon name="chevron-forward" size={18} color="secondaryText" />
   );
   const content = (
     <>
-      {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
+      {icon && <Icon name={icon} color={contentColor ?? 'secondaryText'} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" color={color} style={styles.shrinking}>
+          <AppText variant="bodyStrong" color={contentColor} style={styles.shrinking}>
             {title}
           </AppText>
           {value !== undefined && (
@@ -74,7 +75,7 @@ export function ListRow({
       accessibilityHint={description}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isDisabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -89,6 +90,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  // The description gives the reason, so it must keep its contrast.
+  disabled: { opacity: 1 },
   text: { flex: 1, gap: 2 },
   // A value that does not fit beside the title moves below it.
   titleLine: {

@@ -2,11 +2,11 @@ import { useWindowDimensions, type StyleProp, type TextStyle } from 'react-nativ
 
 import {
   MAX_NUMERAL_FONT_SCALE,
-  NARROW_WINDOW_WIDTH_PT,
   textStyles,
   type ColorRole,
   type TextVariant,
 } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { formatMeasurement, UNKNOWN_VALUE, type Quantity } from '@/utils/units';
 
@@ -37,9 +37,9 @@ export function MeasurementText({
 }: MeasurementTextProps) {
   const measurement = formatMeasurement(quantity, value, useUnitPreferences(), { isCompact });
   const hasUnit = measurement.unit !== '' && measurement.value !== UNKNOWN_VALUE;
-  const { fontScale, width } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   // A narrow window has no room to enlarge three values in a row.
-  const maxFontScale = width < NARROW_WINDOW_WIDTH_PT ? 1 : MAX_NUMERAL_FONT_SCALE;
+  const maxFontScale = useIsNarrowWindow() ? 1 : MAX_NUMERAL_FONT_SCALE;
   // The nested unit must not make the line taller than that of a value without one.
   const maxHeight = Math.ceil(textStyles[variant].lineHeight * Math.max(1, fontScale)) + 1;
   return (

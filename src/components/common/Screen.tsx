@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_HEIGHT_PT, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { RecordingBar } from '../track/RecordingBar';
@@ -35,6 +36,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -42,8 +44,8 @@ export function Screen({
         {navigation === 'menu' ? <MenuButton /> : <BackButton />}
         <AppText
           role="heading"
-          variant="title"
-          numberOfLines={1}
+          variant={isNarrow ? 'heading' : 'title'}
+          numberOfLines={isNarrow ? 2 : 1}
           maxFontSizeMultiplier={1.2}
           style={styles.title}
         >
@@ -81,7 +83,7 @@ function SignInAgainBanner() {
     <Banner
       icon="key-outline"
       title="Signed out"
-      message="your sessions are safe on this phone"
+      message="your sessions are safe"
       action={{ label: 'Sign in', onPress: () => router.push('/sign-in') }}
       style={styles.banner}
     />

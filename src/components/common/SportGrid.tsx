@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Sport } from '@/api/generated';
 import { SPORT_IDS, SPORTS } from '@/constants/sports';
 import { radii, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -16,6 +17,8 @@ interface SportGridProps {
 
 export function SportGrid({ selectedSport, onSelect }: SportGridProps) {
   const styles = useStyles();
+  // "Snowboard" must fit its column without breaking.
+  const maxFontScale = useIsNarrowWindow() ? 1 : 1.15;
   return (
     <View role="radiogroup" style={styles.grid}>
       {SPORT_IDS.map((sport) => {
@@ -33,7 +36,7 @@ export function SportGrid({ selectedSport, onSelect }: SportGridProps) {
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'onAccent' : 'text'}
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {SPORTS[sport].label}

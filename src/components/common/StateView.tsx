@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radii, spacing, type ColorRole } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -25,18 +26,23 @@ export function StateView({
   children,
 }: StateViewProps) {
   const styles = useStyles();
+  // On a small phone the ring would push the buttons out of view.
+  const isNarrow = useIsNarrowWindow();
+  const glyph = <Icon name={icon} size={36} color={iconColor} />;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <View style={styles.ring}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={36} color={iconColor} />
+      {isNarrow ? (
+        glyph
+      ) : (
+        <View style={styles.ring}>
+          <View style={styles.disc}>{glyph}</View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="secondaryText" style={styles.text}>
+        <AppText color="secondaryText" maxFontSizeMultiplier={1.5} style={styles.text}>
           {message}
         </AppText>
       )}

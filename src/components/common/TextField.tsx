@@ -26,7 +26,14 @@ export function TextField({ label, hint, error, secureTextEntry, ...props }: Tex
       <AppText aria-hidden variant="caption" color="secondaryText">
         {label}
       </AppText>
-      <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
+      <View
+        style={[
+          styles.box,
+          props.readOnly && styles.readOnly,
+          isFocused && styles.focused,
+          error ? styles.invalid : null,
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={note}
@@ -44,7 +51,7 @@ export function TextField({ label, hint, error, secureTextEntry, ...props }: Tex
             setIsFocused(false);
             props.onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, props.readOnly && styles.readOnlyInput]}
         />
         {secureTextEntry && (
           <IconButton
@@ -79,6 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  readOnly: { borderColor: colors.raised, backgroundColor: colors.raised },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   input: {
@@ -94,4 +102,5 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  readOnlyInput: { color: colors.secondaryText },
 }));

@@ -10,15 +10,15 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A pressable area with the app's pressed and disabled looks. */
+/** A pressable area with the app's pressed and disabled looks. An opacity in `style` overrides both. */
 export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [
-        style,
         pressed && styles.pressed,
         (props.disabled || props['aria-disabled']) && styles.disabled,
+        style,
       ]}
       {...props}
     />

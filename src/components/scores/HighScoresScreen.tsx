@@ -22,7 +22,7 @@ export function HighScoresScreen() {
         <GuestPrompt
           icon="trophy-outline"
           title="Sign in to compete"
-          message="Upload your sessions and see how they rank for speed, altitude, climb, distance and ascent."
+          message="Upload your sessions and see how they rank against other riders."
         />
       )}
     </Screen>

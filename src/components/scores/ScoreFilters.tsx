@@ -5,6 +5,7 @@ import type { ListScoresApiArg, ScorePeriod } from '@/api/generated';
 import { DISCIPLINE_IDS, DISCIPLINES } from '@/constants/disciplines';
 import { SPORT_IDS, SPORTS } from '@/constants/sports';
 import { spacing, touchTargets } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
@@ -27,6 +28,7 @@ interface ScoreFiltersProps {
 
 export function ScoreFilters({ filters, onChange }: ScoreFiltersProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const [isChoosingPeriod, setIsChoosingPeriod] = useState(false);
   // The sport that the screen opened with comes first, so that it is in view.
   const [sports] = useState(() => [undefined, ...new Set([filters.sport ?? 'kite', ...SPORT_IDS])]);
@@ -62,7 +64,11 @@ export function ScoreFilters({ filters, onChange }: ScoreFiltersProps) {
               onPress={() => onChange({ discipline })}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
-              <AppText variant="bodyStrong" color={isSelected ? 'text' : 'secondaryText'}>
+              <AppText
+                variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
+                color={isSelected ? 'text' : 'secondaryText'}
+                maxFontSizeMultiplier={1.3}
+              >
                 {DISCIPLINES[discipline].label}
               </AppText>
             </Touchable>

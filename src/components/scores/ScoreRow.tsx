@@ -1,11 +1,12 @@
 import { format } from 'date-fns/format';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { HighScoreEntry } from '@/api/generated';
 import { DISCIPLINES } from '@/constants/disciplines';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
-import { NARROW_WINDOW_WIDTH_PT, spacing, type ColorRole } from '@/constants/theme';
+import { spacing, type ColorRole } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useUserId } from '@/hooks/useUserId';
 import { formatMeasurement, formatNumber, joinMeasurement } from '@/utils/units';
@@ -29,7 +30,7 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
   const isOwn = useUserId() === entry.userId;
   const { quantity } = METRICS[DISCIPLINES[entry.discipline].metric];
   const value = joinMeasurement(formatMeasurement(quantity, entry.value, useUnitPreferences()));
-  const hasRoomForAvatar = useWindowDimensions().width >= NARROW_WINDOW_WIDTH_PT;
+  const isNarrow = useIsNarrowWindow();
   const name = isOwn ? 'You' : entry.displayName;
   // The server stops counting at 10,000.
   const rank = entry.rank === null ? '10k+' : formatNumber(entry.rank);
@@ -49,7 +50,7 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
       >
         {rank}
       </AppText>
-      {hasRoomForAvatar && <Avatar name={entry.displayName} />}
+      {!isNarrow && <Avatar name={entry.displayName} />}
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
@@ -57,7 +58,7 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
           numberOfLines={1}
           maxFontSizeMultiplier={1.5}
         >
-          {name}
+          {isPinned ? 'Your best' : name}
         </AppText>
         <View style={styles.detail}>
           <SportIcon sport={entry.sport} size={15} color="secondaryText" />
@@ -68,7 +69,7 @@ export function ScoreRow({ entry, isPinned = false, onPress }: ScoreRowProps) {
             maxFontSizeMultiplier={1.5}
             style={styles.text}
           >
-            {isPinned ? `Your best · ${date}` : date}
+            {date}
           </AppText>
         </View>
       </View>

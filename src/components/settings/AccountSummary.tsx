@@ -14,10 +14,15 @@ export function AccountSummary() {
     <View style={styles.row}>
       <Avatar name={name} size={48} />
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={user ? 1 : undefined}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={user ? 1 : undefined}
+          maxFontSizeMultiplier={1.4}
+        >
           {user?.email ?? 'Sessions stay on this phone'}
         </AppText>
       </View>

@@ -11,7 +11,7 @@ export function UnsentSessionsBanner() {
   return (
     <Banner
       title={`${formatCount(sessionCount, 'session')} not uploaded yet`}
-      message="kept only on this phone"
+      message="only on this phone"
     />
   );
 }

@@ -35,10 +35,8 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
     <ScrollView
       aria-hidden={isClosed}
       alwaysBounceVertical={false}
-      contentContainerStyle={[
-        styles.menu,
-        { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
-      ]}
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.menu, { paddingBottom: insets.bottom + spacing.lg }]}
     >
       <AppText variant="numeralLarge" style={styles.brand}>
         Gustline
@@ -82,7 +80,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  menu: { flexGrow: 1, gap: 2, paddingHorizontal: spacing.md },
+  menu: { flexGrow: 1, gap: 2, paddingTop: spacing.lg, paddingHorizontal: spacing.md },
   brand: { marginBottom: spacing.lg, paddingHorizontal: spacing.lg },
   entry: {
     minHeight: 52,
