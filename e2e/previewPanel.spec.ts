@@ -34,3 +34,17 @@ test('the panel sets the phone’s appearance', async ({ openPage }) => {
 
   await expect.poll(isDark).toBe(false);
 });
+
+test('a mouse drag is a swipe and not also a press', async ({ launchApp }) => {
+  const { page } = await launchApp({ account: 'guest' });
+  const handle = page.getByRole('button', { name: 'Status panel' });
+  await expect(handle).toHaveAttribute('aria-expanded', 'false');
+  await handle.hover();
+  const { x, y, width } = await handle.boundingBox();
+
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2, y - 70, { steps: 40 });
+  await page.mouse.up();
+
+  await expect(handle).toHaveAttribute('aria-expanded', 'true');
+});

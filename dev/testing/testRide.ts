@@ -69,7 +69,7 @@ export async function startLiveRide() {
     server,
     device,
     auth,
-    /** What the server holds for the user: `{ position, track, isEnded }` or undefined. */
+    /** What the server holds for the user: `{ position, track }` or undefined. */
     getStoredLive: () => server.tables.livePositions.get(auth.user.id),
     listPublished: () =>
       server.listHandledRequests('publishLivePosition').map((request) => request.body),
