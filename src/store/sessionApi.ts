@@ -8,7 +8,7 @@ import { listPhotos } from '@/lib/photos/photoRepository';
 import type { LocalSession } from '@/lib/sessions/localSession';
 import { readSessionPage, type SessionPage } from '@/lib/sessions/sessionMonths';
 import { countUnsentSessions } from '@/lib/sessions/sessionRepository';
-import { listRecordedPoints, listTrackPoints } from '@/lib/sessions/trackPointRepository';
+import { listRecordedPoints } from '@/lib/sessions/trackPointRepository';
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import { createLocalQuery, localApi } from './localApi';
@@ -22,17 +22,12 @@ const TAGS_BY_SCOPE = {
 /** Frozen, because the reducer would otherwise visit and freeze each of its points. */
 type Track = readonly TrackPoint[];
 
-async function readSessionTrack(services: AppServices, id: string): Promise<Track> {
+async function readRecordedTrack(services: AppServices, id: string): Promise<Track> {
   const session = await services.sessionLibrary.getSession(id);
   if (!session) return [];
-  const storedPoints = await listTrackPoints(services.database, session);
+  const storedPoints = await listRecordedPoints(services.database, id);
   if (storedPoints.length > 0 || !session.needsDownload) return Object.freeze(storedPoints);
   await services.sessionDownloader.downloadDetail(id);
-  return Object.freeze(await listTrackPoints(services.database, session));
-}
-
-async function readRecordedTrack(services: AppServices, id: string): Promise<Track> {
-  if (!(await services.sessionLibrary.getSession(id))) return [];
   return Object.freeze(await listRecordedPoints(services.database, id));
 }
 
@@ -43,12 +38,7 @@ const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all })
       queryFn: createLocalQuery(({ sessionLibrary }, id: string) => sessionLibrary.getSession(id)),
       providesTags: ['Sessions'],
     }),
-    /** The points inside the trim. A track from another phone is downloaded and kept. */
-    getSessionTrack: build.query<Track, string>({
-      queryFn: createLocalQuery(readSessionTrack),
-      providesTags: ['Tracks'],
-    }),
-    /** Every recorded point, for choosing a trim. */
+    /** Every point, whatever the trim. A track from another phone is downloaded and kept. */
     getRecordedTrack: build.query<Track, string>({
       queryFn: createLocalQuery(readRecordedTrack),
       providesTags: ['Tracks'],
@@ -82,7 +72,6 @@ const sessionApi = localApi.enhanceEndpoints({ addTagTypes: TAGS_BY_SCOPE.all })
 
 export const {
   useGetLocalSessionQuery,
-  useGetSessionTrackQuery,
   useGetRecordedTrackQuery,
   useListPersonalBestsQuery,
   useGetSessionPageQuery,

@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { SessionDetail } from '@/components/analysis/SessionDetail';
-import { SessionGate } from '@/components/analysis/SessionGate';
-import { useGetSessionTrackQuery } from '@/store/sessionApi';
+import { SessionLoader } from '@/components/analysis/SessionLoader';
+import { useGetRecordedTrackQuery } from '@/store/sessionApi';
 
 export default function SessionDetailRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
   // Starts reading the track together with the session, not after it.
-  useGetSessionTrackQuery(id);
+  useGetRecordedTrackQuery(id);
   return (
-    <SessionGate sessionId={id}>
+    <SessionLoader sessionId={id}>
       {(session) => <SessionDetail key={id} session={session} />}
-    </SessionGate>
+    </SessionLoader>
   );
 }

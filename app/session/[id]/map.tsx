@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { FullSessionMap } from '@/components/analysis/FullSessionMap';
-import { SessionGate } from '@/components/analysis/SessionGate';
+import { SessionLoader } from '@/components/analysis/SessionLoader';
 
 export default function SessionMapRoute() {
   const { id, averageId } = useLocalSearchParams<{ id: string; averageId?: string }>();
   return (
-    <SessionGate sessionId={id}>
+    <SessionLoader sessionId={id}>
       {(session) => <FullSessionMap session={session} initialAverageId={averageId} />}
-    </SessionGate>
+    </SessionLoader>
   );
 }

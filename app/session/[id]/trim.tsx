@@ -1,6 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 
-import { SessionGate } from '@/components/analysis/SessionGate';
+import { SessionLoader } from '@/components/analysis/SessionLoader';
 import { SessionTrim } from '@/components/analysis/SessionTrim';
 
 export default function SessionTrimRoute() {
@@ -9,9 +9,9 @@ export default function SessionTrimRoute() {
     <>
       {/* The start handle lies where iOS's back swipe begins. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <SessionGate sessionId={id} title="Trim">
+      <SessionLoader sessionId={id} title="Trim">
         {(session) => <SessionTrim session={session} />}
-      </SessionGate>
+      </SessionLoader>
     </>
   );
 }

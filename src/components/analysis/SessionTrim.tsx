@@ -10,7 +10,7 @@ import { useGetRecordedTrackQuery } from '@/store/sessionApi';
 import { Button } from '../common/Button';
 import { ErrorView } from '../common/ErrorView';
 import { StateView } from '../common/StateView';
-import { SessionSkeleton } from './SessionGate';
+import { SessionSkeleton } from './SessionLoader';
 import { TrimEditor } from './TrimEditor';
 
 /** Loads the untrimmed track, then shows the editor or why the session cannot be trimmed. */

@@ -100,6 +100,20 @@ describe('a guest sharing one session', () => {
     expect(await readSharedTracks(device)).toEqual([{ name: 'Evening race', pointCount: 13 }]);
   });
 
+  test('exports only the trimmed part as soon as a new trim is shown', async () => {
+    const { device, services, sessionId } = await openStoredSession();
+    await screen.findByLabelText('Speed chart');
+    const { startedAtMs } = await services.sessionLibrary.getSession(sessionId);
+    await services.sessionLibrary.trimSession(sessionId, startedAtMs, startedAtMs + 60_000);
+    await services.database.run('DROP TABLE packed_tracks');
+    await screen.findByLabelText('Time: 1:00');
+
+    await pressControl('Share');
+    await pressControl('GPX file');
+
+    expect(await readSharedTracks(device)).toEqual([{ name: 'Evening race', pointCount: 13 }]);
+  });
+
   test('is told when sharing fails', async () => {
     const { sharing } = await openShareSheet();
     sharing.captureView.mockRejectedValue(new Error('Capture failed'));

@@ -1,4 +1,5 @@
 import type { Sport } from '@/api/generated';
+import type { TrackPoint } from '@/utils/trackPoint';
 
 import { EMPTY_STATISTICS, type SessionStatistics } from '../statistics/statisticsAccumulator';
 import type { UploadErrorCode } from '../upload/uploadAttempts';
@@ -54,8 +55,21 @@ export function getDurationS(session: Pick<LocalSession, 'startedAtMs' | 'endedA
   return (session.endedAtMs - session.startedAtMs) / 1000;
 }
 
-export function isTrimmed(session: LocalSession): boolean {
+type TrimBounds = Pick<LocalSession, 'startedAtMs' | 'endedAtMs' | 'recordedStartedAtMs'>;
+
+export function isTrimmed(session: TrimBounds): boolean {
   return session.recordedStartedAtMs !== null;
+}
+
+/** The points that the session's trim keeps. */
+export function selectTrimmedPoints(
+  points: readonly TrackPoint[],
+  session: TrimBounds,
+): readonly TrackPoint[] {
+  if (!isTrimmed(session)) return points;
+  return points.filter(
+    ({ timestampMs }) => timestampMs >= session.startedAtMs && timestampMs <= session.endedAtMs,
+  );
 }
 
 /** Once an upload has started, the server may hold the points, so they can no longer change. */

@@ -9,7 +9,7 @@ import {
   uploadSession,
 } from '../../../dev/testing/sessionFixtures';
 import { setNetworkOnline, startTestServer } from '../../../dev/testing/testServer';
-import { listVisibleSessions } from './sessionRepository';
+import { listVisibleSessions, updateSession } from './sessionRepository';
 import { listRecordedPoints } from './trackPointRepository';
 
 let server, auth, firstPhone, secondPhone, sessionId, photoBytes;
@@ -152,6 +152,18 @@ test('a session that the server has lost can be uploaded again with its photo', 
 
   expect(server.tables.sessions[0].points).toHaveLength(createSteadyTrack().length);
   expect(server.tables.photos[0].bytes).toEqual(photoBytes);
+});
+
+test('a download keeps the points that the recording phone has trimmed off', async () => {
+  const points = createSteadyTrack();
+  const id = await storeSession(firstPhone, { points });
+  await firstPhone.sessionLibrary.trimSession(id, -Infinity, points[12].timestampMs);
+  await uploadSession(firstPhone, id);
+  await updateSession(firstPhone.database, id, { needsDownload: true });
+
+  await firstPhone.sessionDownloader.downloadDetail(id);
+
+  expect(await listRecordedPoints(firstPhone.database, id)).toEqual(points);
 });
 
 test('a lost session leaves the list of a phone that never held its track', async () => {

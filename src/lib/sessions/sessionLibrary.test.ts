@@ -103,6 +103,16 @@ test('a photo file that could not be deleted is deleted later', async () => {
   expect(phone.device.files.contents.size).toBe(0);
 });
 
+test("a deletion is announced only once the session's files are deleted", async () => {
+  await storePhoto(phone, sessionId);
+  const fileCounts = [];
+  library.lastChange.subscribe(() => fileCounts.push(phone.device.files.contents.size));
+
+  await library.deleteSession(sessionId);
+
+  expect(fileCounts).toEqual([0]);
+});
+
 describe('a page of sessions', () => {
   test("has the whole month's totals when it ends inside the month", async () => {
     await storeSession(phone, { points });

@@ -29,6 +29,8 @@ import {
 /** Each scope includes the ones before it: photo rows, session rows, then track points too. */
 export type ChangeScope = 'photos' | 'sessions' | 'all';
 
+type SessionChange = (session: LocalSession, transaction: SqlExecutor) => Promise<void>;
+
 interface SessionEdit {
   sessionId: string;
   changes: { title?: string; sport?: Sport };
@@ -118,7 +120,6 @@ export class SessionLibrary {
       await updateSession(transaction, id, bounds);
       await recomputeSummary(transaction, { ...session, ...bounds });
     });
-    this.notifyChanged();
   }
 
   undoTrim(id: string): Promise<void> {
@@ -126,7 +127,7 @@ export class SessionLibrary {
   }
 
   async deleteSession(id: string): Promise<void> {
-    await this.changeSession(id, async (session, transaction) => {
+    await this.runSessionTransaction(id, async (session, transaction) => {
       await deleteSession(transaction, id);
       const ownerId = getRemoteOwnerId(session);
       if (ownerId === null) return;
@@ -136,6 +137,8 @@ export class SessionLibrary {
       await this.deleteRequest.enqueue(ownerId, resource, { sessionId: id }, transaction);
     });
     await this.deleteOrphanedPhotoFiles();
+    // Last, so that the session's screen can close before it would show the session as missing.
+    this.notifyChanged();
   }
 
   /** A recording in progress has never been uploaded, so the server is not told. */
@@ -190,16 +193,17 @@ export class SessionLibrary {
     }
   }
 
-  /** Runs `change` in a transaction, unless the session is no longer visible. Tracks stay cached. */
-  async changeSession(
-    id: string,
-    change: (session: LocalSession, transaction: SqlExecutor) => Promise<void>,
-  ): Promise<void> {
-    await this.context.database.runTransaction(async (transaction) => {
+  /** For a change that deletes no points. Does nothing if the session is not visible. */
+  async changeSession(id: string, change: SessionChange): Promise<void> {
+    await this.runSessionTransaction(id, change);
+    this.notifyChanged('sessions');
+  }
+
+  private runSessionTransaction(id: string, change: SessionChange): Promise<void> {
+    return this.context.database.runTransaction(async (transaction) => {
       const session = await this.getSession(id, transaction);
       if (session) await change(session, transaction);
     });
-    this.notifyChanged('sessions');
   }
 
   private async sendEdit({ sessionId, changes }: SessionEdit, ownerId: string): Promise<void> {

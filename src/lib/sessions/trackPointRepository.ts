@@ -1,7 +1,7 @@
 import type { TrackPoint } from '@/utils/trackPoint';
 
 import type { SqlExecutor } from '../storage/database';
-import { isTrimmed, type LocalSession } from './localSession';
+import { selectTrimmedPoints, type LocalSession } from './localSession';
 import { packTrack, unpackTrack } from './packedTrack';
 
 // A recording appends one row per point. A finished track is packed into one BLOB, which takes half
@@ -81,10 +81,6 @@ export async function listRecordedPoints(
 export async function listTrackPoints(
   executor: SqlExecutor,
   session: LocalSession,
-): Promise<TrackPoint[]> {
-  const points = await listRecordedPoints(executor, session.id);
-  if (!isTrimmed(session)) return points;
-  return points.filter(
-    ({ timestampMs }) => timestampMs >= session.startedAtMs && timestampMs <= session.endedAtMs,
-  );
+): Promise<readonly TrackPoint[]> {
+  return selectTrimmedPoints(await listRecordedPoints(executor, session.id), session);
 }

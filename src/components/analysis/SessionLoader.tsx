@@ -12,7 +12,7 @@ import { Screen } from '../common/Screen';
 import { Skeleton } from '../common/Skeleton';
 import { StateView } from '../common/StateView';
 
-interface SessionGateProps {
+interface SessionLoaderProps {
   sessionId: string;
   /** Default: the session's title. */
   title?: string;
@@ -20,7 +20,7 @@ interface SessionGateProps {
 }
 
 /** A screen about one session, with its loading, error and missing states. */
-export function SessionGate({ sessionId, title, children }: SessionGateProps) {
+export function SessionLoader({ sessionId, title, children }: SessionLoaderProps) {
   const { currentData: session, error, refetch } = useGetLocalSessionQuery(sessionId);
 
   function renderBody() {
