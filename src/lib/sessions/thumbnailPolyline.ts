@@ -1,7 +1,7 @@
 import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
-import type { Coordinate } from '@/utils/geodesy';
+import { wrapLongitude, type Coordinate } from '@/utils/geodesy';
 
 const MAX_THUMBNAIL_POINT_COUNT = 100;
 /** About 1 m, the resolution of the encoding. */
@@ -10,13 +10,15 @@ const TOLERANCE_GROWTH_FACTOR = 1.5;
 
 /** Simplifies a track to at most 100 points, in Google's encoded polyline format. */
 export function createThumbnailPolyline(points: readonly Coordinate[]): string {
-  let vertices = points.map(({ lat, lon }) => ({ x: lon, y: lat }));
+  // Longitudes are relative to the start, so that crossing the 180° meridian is no jump.
+  const startLon = points[0]?.lon ?? 0;
+  let vertices = points.map(({ lat, lon }) => ({ x: wrapLongitude(lon - startLon), y: lat }));
   let toleranceDeg = MIN_TOLERANCE_DEG;
   while (vertices.length > MAX_THUMBNAIL_POINT_COUNT) {
     vertices = simplify(vertices, toleranceDeg);
     toleranceDeg *= TOLERANCE_GROWTH_FACTOR;
   }
-  return polyline.encode(vertices.map(({ x, y }) => [y, x]));
+  return polyline.encode(vertices.map(({ x, y }) => [y, wrapLongitude(startLon + x)]));
 }
 
 export function decodeThumbnailPolyline(thumbnailPolyline: string): Coordinate[] {
