@@ -51,7 +51,7 @@ test('a session with a photo goes from recording to a second phone to deletion',
     await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
     await firstPhone.advanceTime(120);
     await pressButton(page, 'Camera');
-    await expect(page.getByText('Tagged with your position')).toBeVisible();
+    await expect(page.getByText('Position tagged')).toBeVisible();
     await pressButton(page, 'Take photo');
     await expect(page.getByLabel('1 photo in this session')).toBeVisible();
     await pressButton(page, 'Back');

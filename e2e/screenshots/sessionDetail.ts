@@ -1,6 +1,8 @@
 import { generateFixes } from '../../dev/scenarios/scenarios';
 import { dragAcross } from '../support/drag';
+import { refuseRequest } from '../support/photoUploads';
 import { defineScene, expect } from '../support/scene';
+import { pressButton } from '../support/trackActions';
 
 const START_TIME_MS = Date.parse('2026-06-12T15:21:00Z');
 
@@ -21,26 +23,26 @@ defineScene('session-detail-trimmed', async ({ launchApp, captureState }) => {
   await captureState(page, 'session-detail');
   await dragAcross(page.getByLabel('Speed chart'), 0.2, 0.6);
   await captureState(page, 'session-detail-cursor');
-  await page.getByRole('button', { name: 'Best nautical mile' }).click();
+  await pressButton(page, /^Best nautical mile/);
   await captureState(page, 'session-detail-best-average');
   await page.getByRole('button', { name: 'Trim session' }).scrollIntoViewIfNeeded();
   await captureState(page, 'session-detail-statistics');
-  await page.getByRole('button', { name: 'Personal best' }).click();
+  await pressButton(page, 'Personal best');
   await captureState(page, 'session-detail-personal-bests');
   await page.getByRole('button', { name: 'Close' }).click({ position: { x: 5, y: 5 } });
-  await page.getByRole('button', { name: 'Share' }).click();
+  await pressButton(page, 'Share');
   await captureState(page, 'session-detail-share');
   await page.getByRole('radio', { name: 'Photo 2 as background' }).click();
   await captureState(page, 'session-detail-share-photo');
   await page.getByRole('button', { name: 'Close' }).click({ position: { x: 5, y: 5 } });
-  await page.getByRole('button', { name: 'Best nautical mile' }).click();
-  await page.getByRole('button', { name: 'Full-screen map' }).click();
+  await pressButton(page, /^Best nautical mile/);
+  await pressButton(page, 'Full-screen map');
   await captureState(page, 'session-detail-full-map');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Trim session' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Trim session/);
   await dragAcross(page.getByTestId('trim-plot'), 1, 0.7);
   await captureState(page, 'session-detail-trim');
-  await page.getByRole('button', { name: 'Save trim' }).click();
+  await pressButton(page, 'Save trim');
   await page.getByRole('button', { name: 'Undo trim' }).scrollIntoViewIfNeeded();
   return page;
 });
@@ -48,14 +50,18 @@ defineScene('session-detail-trimmed', async ({ launchApp, captureState }) => {
 defineScene('session-detail-flight', ({ launchApp }) =>
   openSession(launchApp, {
     scenario: 'flight',
-    title: 'Ridge and thermals above Tarifa',
+    title: 'Ridge and thermals above Tarifa, then out to the lighthouse',
     durationS: 5400,
   }),
 );
 
-defineScene('session-detail-three-points', ({ launchApp }) =>
-  openSession(launchApp, { durationS: 10 }),
-);
+defineScene('session-detail-trim-unavailable', async ({ launchApp, captureState }) => {
+  const page = await openSession(launchApp, { durationS: 10 });
+  await captureState(page, 'session-detail-three-points');
+  await page.evaluate(() => window.preview.navigateTo(`${location.pathname}/trim`));
+  await expect(page.getByText('This session can’t be trimmed')).toBeVisible();
+  return page;
+});
 
 defineScene('session-detail-no-altitude', ({ launchApp }) => {
   const fixes = generateFixes('hike', { startTimeMs: START_TIME_MS, durationS: 3000 });
@@ -75,7 +81,7 @@ defineScene('session-detail-missing', async ({ launchApp }) => {
   return page;
 });
 
-defineScene('session-detail-offline', async ({ createUser, launchApp, captureState }) => {
+defineScene('session-detail-error', async ({ createUser, launchApp, captureState }) => {
   const account = await createUser('Mara Keller');
   const { id } = await account.uploadSession({ title: 'From my other phone' });
   let failRequests;
@@ -91,5 +97,33 @@ defineScene('session-detail-offline', async ({ createUser, launchApp, captureSta
   await captureState(page, 'session-detail-loading');
   failRequests();
   await expect(page.getByText('This track isn’t on this phone yet.')).toBeVisible();
+  await captureState(page, 'session-detail-offline');
+
+  await page.route(`**/sessions/${id}`, (route) => refuseRequest(route, 500, 'internal_error'));
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Couldn’t load the track')).toBeVisible();
+  return page;
+});
+
+defineScene('session-detail-photos-empty', async ({ launchApp, captureState }) => {
+  const page = await openSession(launchApp, { photoCount: 1 });
+  await pressButton(page, 'Photo 1');
+  await pressButton(page, 'Remove photo');
+  await captureState(page, 'session-detail-photos-remove');
+  await pressButton(page, 'Remove from session');
+  await expect(page.getByText('No photos')).toBeVisible();
+  return page;
+});
+
+defineScene('session-detail-edit-discard', async ({ launchApp, captureState }) => {
+  const page = await openSession(launchApp, { title: 'Evening race' });
+  await pressButton(page, 'Edit');
+  await page
+    .getByLabel('Title')
+    .fill('Downwinder from the lighthouse to the lagoon, and back by bus');
+  await expect(page.getByText('Use at most 60 characters.')).toBeVisible();
+  await captureState(page, 'session-detail-edit-invalid');
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 5, y: 5 } });
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
   return page;
 });

@@ -140,7 +140,35 @@ defineScene('upload-done', async ({ launchApp, createUser, captureState }) => {
   return page;
 });
 
-defineScene('camera-ready', async ({ launchApp, captureState }) => {
+defineScene('upload-refused', async ({ launchApp, createUser }) => {
+  const app = await launchApp({ account: await createUser('Mara Lind') });
+  const { page } = app;
+  await app.navigateTo(`/session/${await app.saveSession({ title: 'Evening race' })}`);
+  await page.route(/\/sessions$/, (route) => refuseRequest(route, 422, 'validation_failed'));
+  await pressButton(page, 'Upload');
+  await expect(page.getByText('Not uploaded')).toBeVisible();
+  return page;
+});
+
+defineScene('upload-photo-offline', async ({ launchApp, createUser }) => {
+  const account = await createUser('Mara Lind');
+  const firstPhone = await launchApp({ account });
+  await firstPhone.navigateTo(`/session/${await firstPhone.saveSession({ photoCount: 1 })}`);
+  await pressButton(firstPhone.page, 'Upload');
+  await expect(firstPhone.page.getByText('Uploaded', { exact: true })).toBeVisible();
+
+  const { page } = await launchApp({
+    account,
+    path: '/sessions',
+    preparePage: (newPage) => newPage.route('**/sessions/*/photos/*', (route) => route.abort()),
+  });
+  await pressButton(page, /, Uploaded$/);
+  await pressButton(page, /^Photo 1/);
+  await expect(page.getByText('Couldn’t load this photo')).toBeVisible();
+  return page;
+});
+
+defineScene('camera-no-gps', async ({ launchApp, captureState }) => {
   const settings = { cameraPermission: 'undetermined' } as const;
   const app = await launchApp({ account: 'guest', settings });
   const { page } = app;
@@ -153,6 +181,11 @@ defineScene('camera-ready', async ({ launchApp, captureState }) => {
   await pressButton(page, 'Continue');
   await pressButton(page, 'Take photo');
   await expect(page.getByLabel('1 photo in this session')).toBeVisible();
+  await captureState(page, 'camera-ready');
+
+  await app.updateSettings({ gpsSource: 'none' });
+  await app.advanceTime(60);
+  await expect(page.getByText('No GPS · not tagged')).toBeVisible();
   return page;
 });
 

@@ -65,6 +65,7 @@ export function BestAverages({ averages, selectedId, onSelect }: BestAveragesPro
                 color={isSelected ? 'onAccent' : 'secondaryText'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.15}
               >
                 {AVERAGE_LABELS[id].short}
               </AppText>

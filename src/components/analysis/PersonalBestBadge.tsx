@@ -6,7 +6,7 @@ import { DISCIPLINES } from '@/constants/disciplines';
 import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
 import { touchTargets } from '@/constants/theme';
-import { earnsBadge } from '@/lib/analysis/personalBests';
+import { qualifiesForBadge } from '@/lib/analysis/personalBests';
 import type { LocalSession } from '@/lib/sessions/localSession';
 import { useListPersonalBestsQuery } from '@/store/sessionApi';
 
@@ -20,7 +20,7 @@ import { Touchable } from '../common/Touchable';
 export function PersonalBestBadge({ session: { id, sport } }: { session: LocalSession }) {
   const { currentData: bests = [] } = useListPersonalBestsQuery(sport);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (!bests.some((best) => best.session.id === id && earnsBadge(best))) return null;
+  if (!bests.some((best) => best.session.id === id && qualifiesForBadge(best))) return null;
 
   return (
     <>
@@ -41,7 +41,7 @@ export function PersonalBestBadge({ session: { id, sport } }: { session: LocalSe
             const { discipline, value, session } = best;
             const { label, quantity } = METRICS[DISCIPLINES[discipline].metric];
             const isThisSession = session.id === id;
-            const hasBadge = isThisSession && earnsBadge(best);
+            const hasBadge = isThisSession && qualifiesForBadge(best);
             return (
               <ListRow
                 key={discipline}

@@ -19,11 +19,19 @@ function formatSessionTimes({ startedAtMs, endedAtMs }: LocalSession, todayMs: n
   return `${day}, ${format(startedAtMs, 'HH:mm')} – ${format(endedAtMs, 'HH:mm')}`;
 }
 
-/** The session's own sport and times, and its badge. */
+/** The header cuts off a longer title on most phones. */
+const MAX_HEADER_TITLE_LENGTH = 20;
+
+/** The session's own sport and times and its badge, below the whole of a long title. */
 export function SessionByline({ session }: { session: LocalSession }) {
   const times = formatSessionTimes(session, useServices().device.clock.getTimeMs());
   return (
     <View style={styles.row}>
+      {session.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <AppText variant="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
+          {session.title}
+        </AppText>
+      )}
       <View accessible aria-label={`${SPORTS[session.sport].label}, ${times}`} style={styles.times}>
         <SportIcon sport={session.sport} size={18} color="secondaryText" />
         <AppText
@@ -42,11 +50,19 @@ export function SessionByline({ session }: { session: LocalSession }) {
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { width: '100%', paddingTop: spacing.sm },
+  times: {
     minHeight: touchTargets.regular,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
   },
-  times: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

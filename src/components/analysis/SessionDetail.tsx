@@ -92,6 +92,7 @@ export function SessionDetail({ session }: { session: LocalSession }) {
         </View>
         {!analysis && !error && <Skeleton height={CHART_HEIGHT_PT} radius={radii.md} />}
         {renderChart(isFlight ? 'altM' : 'speedMs')}
+        <PhotoGallery sessionId={id} />
         {isFlight && renderChart('speedMs')}
         {analysis?.charts.speedMs && (
           <BestAverages
@@ -100,7 +101,6 @@ export function SessionDetail({ session }: { session: LocalSession }) {
             onSelect={(selectedId) => setSelection({ averageId: selectedId })}
           />
         )}
-        <PhotoGallery sessionId={id} />
         <SecondaryMetrics sport={sport} values={values} />
         {!isFlight && renderChart('altM')}
         <TrimRow session={session} />

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import type { Sport } from '@/api/generated';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import {
   formatSessionMetric,
@@ -54,9 +55,10 @@ export function HeadlineMetrics({ sport, values }: SessionMetricsProps) {
 /** Every statistic that is not in the headline. */
 export function SecondaryMetrics({ sport, values }: SessionMetricsProps) {
   const headlineMetrics = listHeadlineMetrics(sport, values);
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
   return (
     <Card>
-      <MetricGrid>
+      <MetricGrid columnCount={columnCount}>
         {SESSION_METRICS.filter((metric) => !headlineMetrics.includes(metric)).map((metric) => (
           <MetricTile key={metric} metric={metric} value={values[metric]} variant="numeralSmall" />
         ))}

@@ -1,6 +1,7 @@
 import { ActivityIndicator, ScrollView } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { isConnectionFailure } from '@/utils/errorMessages';
 
@@ -33,6 +34,9 @@ const NOTICES = {
   },
 } satisfies Record<string, { icon: IconName; title: string; message: string }>;
 
+/** The notice and its button must fit the map's fixed height. */
+const MAX_FONT_SCALE = 1.3;
+
 function selectNotice(isEmpty: boolean, error: unknown) {
   if (isEmpty) return NOTICES.empty;
   if (!error) return null;
@@ -43,6 +47,7 @@ function selectNotice(isEmpty: boolean, error: unknown) {
 export function TrackPlaceholder({ isEmpty, error, onRetry }: TrackPlaceholderProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasIcon = !useIsNarrowWindow();
   const notice = selectNotice(isEmpty, error);
   return (
     <ScrollView
@@ -52,9 +57,18 @@ export function TrackPlaceholder({ isEmpty, error, onRetry }: TrackPlaceholderPr
     >
       {notice ? (
         <>
-          <Icon name={notice.icon} size={28} color={isEmpty ? 'secondaryText' : 'warning'} />
-          <AppText variant="heading">{notice.title}</AppText>
-          <AppText variant="caption" color="secondaryText" style={styles.message}>
+          {hasIcon && (
+            <Icon name={notice.icon} size={28} color={isEmpty ? 'secondaryText' : 'warning'} />
+          )}
+          <AppText variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {notice.title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.message}
+          >
             {notice.message}
           </AppText>
           {!isEmpty && <Chip icon="refresh" label="Try again" onPress={onRetry} />}

@@ -10,7 +10,7 @@ import { PhotoTile } from './PhotoTile';
 
 const COLUMN_COUNT = 3;
 /** With more photos than columns, part of the next one shows that the row scrolls. */
-const SCROLLING_COLUMN_COUNT = 3.3;
+const SCROLLING_COLUMN_COUNT = 3.2;
 
 /** A row of the session's photos with the progress of each upload. Renders nothing without any. */
 export function PhotoGallery({ sessionId }: { sessionId: string }) {
@@ -51,6 +51,7 @@ export function PhotoGallery({ sessionId }: { sessionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0 },
-  content: { gap: spacing.sm },
+  // The row scrolls through the screen's margins.
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

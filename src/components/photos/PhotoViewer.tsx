@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +13,9 @@ import { useGetLocalSessionQuery, useListSessionPhotosQuery } from '@/store/sess
 
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { ErrorView } from '../common/ErrorView';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { StateView } from '../common/StateView';
@@ -23,12 +26,26 @@ interface PhotoViewerProps {
   initialPhotoId?: string;
 }
 
+/** The caption does not scroll, so it must leave room for the photo. */
+const MAX_CAPTION_FONT_SCALE = 1.2;
+
 export function PhotoViewer({ sessionId, initialPhotoId }: PhotoViewerProps) {
+  const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { currentData: session } = useGetLocalSessionQuery(sessionId);
-  const { currentData: photos } = useListSessionPhotosQuery(sessionId);
+  const sessionQuery = useGetLocalSessionQuery(sessionId);
+  const photosQuery = useListSessionPhotosQuery(sessionId);
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
-  if (session === undefined || !photos) return <Screen title="Photo">{null}</Screen>;
+  const session = sessionQuery.currentData;
+  const photos = photosQuery.currentData;
+
+  if (session === undefined || !photos) {
+    const { error, refetch } = sessionQuery.error ? sessionQuery : photosQuery;
+    return (
+      <Screen title="Photos">
+        {error && <ErrorView error={error} subject="the photos" onRetry={refetch} />}
+      </Screen>
+    );
+  }
 
   const initialIndex = photos.findIndex(({ id }) => id === initialPhotoId);
   const lastIndex = photos.length - 1;
@@ -37,7 +54,16 @@ export function PhotoViewer({ sessionId, initialPhotoId }: PhotoViewerProps) {
   if (!session || !photo) {
     return (
       <Screen title="Photos">
-        <StateView icon="images-outline" title="No photos" message="This session has no photos." />
+        <StateView
+          icon="images-outline"
+          title="No photos"
+          message="Photos that you take while recording appear here."
+        >
+          <Button
+            label="Back to the session"
+            onPress={() => router.dismissTo(`/session/${sessionId}`)}
+          />
+        </StateView>
       </Screen>
     );
   }
@@ -65,10 +91,18 @@ export function PhotoViewer({ sessionId, initialPhotoId }: PhotoViewerProps) {
             onPress={() => moveBy(-1)}
           />
           <View style={styles.caption}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
+            <AppText
+              variant="bodyStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+            >
               {session.title}
             </AppText>
-            <AppText variant="caption" color="secondaryText">
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+            >
               {format(photo.takenAtMs, 'd MMM yyyy, HH:mm')}
             </AppText>
           </View>

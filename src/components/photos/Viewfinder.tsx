@@ -63,7 +63,7 @@ export function Viewfinder({ sessionId, onError }: { sessionId: string; onError(
   return (
     <>
       <View
-        style={styles.stage}
+        style={styles.previewArea}
         onLayout={({ nativeEvent: { layout } }) =>
           setPreviewWidthPt(Math.min(layout.width, layout.height * PREVIEW_ASPECT_RATIO))
         }
@@ -78,7 +78,7 @@ export function Viewfinder({ sessionId, onError }: { sessionId: string; onError(
           />
           <Pill
             icon={fix ? 'location' : 'location-outline'}
-            label={fix ? 'Tagged with your position' : 'No GPS · not tagged'}
+            label={fix ? 'Position tagged' : 'No GPS · not tagged'}
             color={fix ? 'accent' : 'warning'}
             style={styles.gpsStatus}
           />
@@ -124,7 +124,7 @@ export function Viewfinder({ sessionId, onError }: { sessionId: string; onError(
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  stage: {
+  previewArea: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

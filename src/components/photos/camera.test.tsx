@@ -39,7 +39,7 @@ async function pressDisabledCamera() {
 test('tags a photo with the current fix and queues it', async () => {
   const services = await openCamera();
   const fix = await emitFix();
-  await screen.findByText('Tagged with your position');
+  await screen.findByText('Position tagged');
 
   const photo = await takePhoto(services);
 

@@ -16,10 +16,9 @@ export function DeleteSessionSheet({ session, onClose, onDeleted }: DeleteSessio
   const { sessionLibrary } = useServices();
   const showToast = useToast();
   const { runChange, isPending, failureMessage } = useStoredChange();
-  const extent =
-    session.status === 'saved'
-      ? 'this phone, which has the only copy'
-      : 'this phone, your account and the high scores';
+  const extent = session.isOnServer
+    ? 'this phone, your account and the high scores'
+    : 'this phone, which has the only copy';
 
   function deleteSession() {
     runChange(sessionLibrary.deleteSession(session.id), () => {

@@ -31,7 +31,7 @@ export function MySessions() {
     return error ? (
       <ErrorView error={error} subject="your sessions" onRetry={refetch} />
     ) : (
-      <Loading />
+      <SessionListSkeleton />
     );
   }
   if (page.months.length === 0) return <NoSessions {...sessionRefresh} />;
@@ -52,7 +52,7 @@ export function MySessions() {
 function NoSessions({ hasSettled, isRefreshing, error, refresh }: SessionRefresh) {
   const router = useRouter();
   const isGuest = useUserId() === null;
-  if (!isGuest && (!hasSettled || isRefreshing)) return <Loading />;
+  if (!isGuest && (!hasSettled || isRefreshing)) return <SessionListSkeleton />;
   if (error) return <ErrorView error={error} subject="your uploaded sessions" onRetry={refresh} />;
   return (
     <StateView
@@ -81,7 +81,7 @@ function SyncBanner({ error, refresh }: SessionRefresh) {
   );
 }
 
-function Loading() {
+function SessionListSkeleton() {
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
       {[1, 0.75, 0.55, 0.35, 0.2].map((opacity) => (

@@ -22,6 +22,8 @@ import { SessionThumbnail } from './SessionThumbnail';
 
 /** A narrower screen has no room for a second value beside the badge. */
 const MIN_WIDTH_FOR_HIGHLIGHT_PT = 384;
+/** Larger text would leave only a few letters of the title beside the thumbnail. */
+const MAX_FONT_SCALE = 1.4;
 
 const BADGES: Record<SessionStatus | 'waiting', { label: string; color: ColorRole }> = {
   recording: { label: 'Recording', color: 'accent' },
@@ -76,12 +78,17 @@ export const SessionRow = memo(function SessionRow({
     >
       <SessionThumbnail thumbnailPolyline={session.thumbnailPolyline} sport={sport} />
       <View style={styles.details}>
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </AppText>
         <View style={styles.subtitle}>
           <SportIcon sport={sport} size={15} color="secondaryText" />
-          <AppText variant="caption" color="secondaryText" style={styles.subtitleText}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.subtitleText}
+          >
             {`${SPORTS[sport].label} · ${start}`}
           </AppText>
         </View>

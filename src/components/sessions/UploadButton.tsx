@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { computeUploadProgressPct } from '@/lib/photos/localPhoto';
 import type { LocalSession } from '@/lib/sessions/localSession';
@@ -14,6 +15,7 @@ import { Icon } from '../common/Icon';
 /** Upload or Retry. While there is nothing to press, it shows the upload's progress instead. */
 export function UploadButton({ session, onPress }: { session: LocalSession; onPress(): void }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const isOnline = useAppSelector((state) => state.services.isOnline);
   const { data: photos = [] } = useListSessionPhotosQuery(session.id);
 
@@ -46,10 +48,11 @@ export function UploadButton({ session, onPress }: { session: LocalSession; onPr
     );
   }
   const hasFailed = session.status === 'failed';
+  const icon = hasFailed ? 'refresh' : 'cloud-upload-outline';
   return (
     <Button
       label={hasFailed ? 'Retry' : 'Upload'}
-      icon={hasFailed ? 'refresh' : 'cloud-upload-outline'}
+      icon={isNarrow ? undefined : icon}
       onPress={onPress}
       style={styles.button}
     />
@@ -57,7 +60,7 @@ export function UploadButton({ session, onPress }: { session: LocalSession; onPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
   status: {
     flex: 1,
     minHeight: 52,

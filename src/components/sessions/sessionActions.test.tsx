@@ -84,7 +84,7 @@ describe('Upload', () => {
     expect(await screen.findByText(/The server refused it as not valid/)).toBeOnTheScreen();
   });
 
-  test('offers Retry for a photo that has used its tries', async () => {
+  test('offers Retry for a photo that has used its attempts', async () => {
     const { server, services } = await openSession({ photos: [{}] });
     server.faults.addFault('serverError', { operation: 'appendPhotoChunk', count: 5 });
     await pressControl('Upload');
@@ -151,6 +151,14 @@ test('Delete removes the session and leaves its screen', async () => {
   expect(await services.sessionLibrary.getSession(SESSION_ID)).toBeNull();
 });
 
+test('Delete warns that the phone has the only copy of a session whose upload failed', async () => {
+  await openSession({ status: 'failed', uploadErrorCode: 'no_connection' });
+
+  await pressControl('Delete');
+
+  expect(await screen.findByText(/which has the only copy/)).toBeOnTheScreen();
+});
+
 describe('photos', () => {
   const photos = [{ fix: createSteadyTrack()[3] }, { fix: createSteadyTrack()[9] }];
 
@@ -179,6 +187,29 @@ describe('photos', () => {
     await pressControl('Remove from session');
 
     expect(await screen.findByRole('heading', { name: '1 of 1' })).toBeOnTheScreen();
+  });
+
+  test('the viewer leads back to the session after its last photo is removed', async () => {
+    await openSession({ photos: [{}] });
+    await pressControl('Photo 1');
+    await pressControl('Remove photo');
+    await pressControl('Remove from session');
+
+    await pressControl('Back to the session');
+
+    expect(await screen.findByRole('button', { name: 'Upload' })).toBeOnTheScreen();
+  });
+
+  test('the viewer says so when the photos cannot be read', async () => {
+    await renderApp({
+      path: `/session/${SESSION_ID}/photos`,
+      prepare: async (services) => {
+        await storeSession(services, { id: SESSION_ID });
+        await services.database.run('DROP TABLE photos');
+      },
+    });
+
+    expect(await screen.findByText('Couldn’t load the photos')).toBeOnTheScreen();
   });
 
   test("another phone's photo loads after a failed download is retried", async () => {

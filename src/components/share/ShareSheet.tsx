@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
+import { radii, spacing, touchTargets } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { TrackLine } from '@/lib/analysis/trackLines';
@@ -30,6 +31,8 @@ type ShareMethod = 'image' | 'mail' | 'gpx';
 export function ShareSheet({ session, points, lines, onClose }: ShareSheetProps) {
   const { device, reportFailure } = useServices();
   const preferences = useUnitPreferences();
+  // On a small phone the card fills the sheet, so the main action moves to the header.
+  const isNarrow = useIsNarrowWindow();
   const cardRef = useRef<View>(null);
   const [photo, setPhoto] = useState<{ uri: string; isLoaded: boolean } | null>(null);
   const [pendingMethod, setPendingMethod] = useState<ShareMethod | null>(null);
@@ -66,8 +69,25 @@ export function ShareSheet({ session, points, lines, onClose }: ShareSheetProps)
       });
   }
 
+  const shareImageButton = (
+    <Button
+      label="Share image"
+      icon={isNarrow ? undefined : 'share-outline'}
+      isLoading={pendingMethod === 'image'}
+      isDisabled={isPending || !isCardReady}
+      onPress={() => startSharing('image')}
+      style={isNarrow && styles.headerButton}
+    />
+  );
+
   return (
-    <Sheet isVisible title="Share session" onClose={onClose}>
+    <Sheet
+      isVisible
+      title={isNarrow ? 'Share' : 'Share session'}
+      accessory={isNarrow && shareImageButton}
+      onClose={onClose}
+    >
+      {failureMessage && <Banner tone="danger" message={failureMessage} />}
       <View style={styles.preview}>
         <ShareCard
           ref={cardRef}
@@ -87,14 +107,7 @@ export function ShareSheet({ session, points, lines, onClose }: ShareSheetProps)
         selectedUri={photo?.uri ?? null}
         onSelect={selectPhoto}
       />
-      {failureMessage && <Banner tone="danger" message={failureMessage} />}
-      <Button
-        label="Share image"
-        icon="share-outline"
-        isLoading={pendingMethod === 'image'}
-        isDisabled={isPending || !isCardReady}
-        onPress={() => startSharing('image')}
-      />
+      {!isNarrow && shareImageButton}
       <View style={styles.row}>
         <Button
           label="E-mail"
@@ -126,6 +139,7 @@ export function ShareSheet({ session, points, lines, onClose }: ShareSheetProps)
 
 const styles = StyleSheet.create({
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.md },
+  headerButton: { minHeight: touchTargets.regular },
   row: { flexDirection: 'row', gap: spacing.sm },
   rowButton: { flex: 1 },
   note: { textAlign: 'center' },

@@ -4,7 +4,7 @@ import { createTrackFromLegs, repeatLeg, TRACK_START_MS } from '../../../dev/tes
 import { AVERAGE_WINDOW_IDS, AVERAGE_WINDOWS, findBestAverages } from './bestAverages';
 import { buildTrackProfile } from './trackProfile';
 
-const profileLegs = (legs) => buildTrackProfile(createTrackFromLegs(legs), 'kite');
+const buildProfileFromLegs = (legs) => buildTrackProfile(createTrackFromLegs(legs), 'kite');
 const GAP = { speedMs: 10, durationS: 31 };
 
 /** Tries every pair of first and last segment, with either of the two cut to fit the window. */
@@ -57,7 +57,7 @@ const legsArbitrary = fc.array(
 test.each(AVERAGE_WINDOW_IDS)('matches a brute-force search for the window %s', (id) => {
   fc.assert(
     fc.property(legsArbitrary, (legs) => {
-      const profile = profileLegs(legs);
+      const profile = buildProfileFromLegs(legs);
       const expectedMs = searchByBruteForce(profile, AVERAGE_WINDOWS[id]);
 
       const actualMs = findBestAverages(profile)[id]?.speedMs ?? null;
@@ -71,7 +71,7 @@ test.each(AVERAGE_WINDOW_IDS)('matches a brute-force search for the window %s', 
 test('locates the fastest 10 s', () => {
   const legs = [5, 5, 9, 9, 5].map((speedMs) => ({ speedMs }));
 
-  expect(findBestAverages(profileLegs(legs)).tenSeconds).toEqual({
+  expect(findBestAverages(buildProfileFromLegs(legs)).tenSeconds).toEqual({
     speedMs: expect.closeTo(9),
     timeRange: { startMs: TRACK_START_MS + 10_000, endMs: TRACK_START_MS + 20_000 },
   });
@@ -80,7 +80,9 @@ test('locates the fastest 10 s', () => {
 test('cuts the slower end segment to measure exactly 500 m', () => {
   const legs = [...repeatLeg(9, { speedMs: 10 }), { speedMs: 5, durationS: 30 }];
 
-  expect(findBestAverages(profileLegs(legs)).fiveHundredMetres.speedMs).toBeCloseTo(500 / 55);
+  expect(findBestAverages(buildProfileFromLegs(legs)).fiveHundredMetres.speedMs).toBeCloseTo(
+    500 / 55,
+  );
 });
 
 test.each([
@@ -89,12 +91,14 @@ test.each([
 ])('does not measure 500 m across %s', (_name, breakLeg) => {
   const run = repeatLeg(6, { speedMs: 10 });
 
-  expect(findBestAverages(profileLegs([...run, breakLeg, ...run])).fiveHundredMetres).toBeNull();
+  expect(
+    findBestAverages(buildProfileFromLegs([...run, breakLeg, ...run])).fiveHundredMetres,
+  ).toBeNull();
 });
 
 test('counts a gap within the hour as a stop', () => {
   const run = repeatLeg(180, { speedMs: 10 });
-  const profile = profileLegs([...run, { ...GAP, durationS: 1800 }, ...run]);
+  const profile = buildProfileFromLegs([...run, { ...GAP, durationS: 1800 }, ...run]);
 
   expect(findBestAverages(profile).hour.speedMs).toBeCloseTo(5);
 });
@@ -102,7 +106,7 @@ test('counts a gap within the hour as a stop', () => {
 test('caps a spike that the maximum speed rejected', () => {
   const legs = [5, 5, 30, 5, 5].map((speedMs) => ({ speedMs }));
 
-  expect(findBestAverages(profileLegs(legs)).tenSeconds.speedMs).toBeCloseTo(5);
+  expect(findBestAverages(buildProfileFromLegs(legs)).tenSeconds.speedMs).toBeCloseTo(5);
 });
 
 test('finds nothing in an empty track', () => {

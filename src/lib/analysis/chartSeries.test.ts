@@ -3,14 +3,14 @@ import { createTrackFromLegs, repeatLeg, TRACK_START_MS } from '../../../dev/tes
 import { buildChartSeries, CHART_BUCKET_COUNT, findNearestIndex } from './chartSeries';
 import { buildTrackProfile } from './trackProfile';
 
-const chartLegs = (legs, metric) =>
+const buildSeriesFromLegs = (legs, metric) =>
   buildChartSeries(buildTrackProfile(createTrackFromLegs(legs), 'kite'), metric);
 const listDrawnValues = (series) => series.stretches.flat().map(({ value }) => value);
-const CRUISE = repeatLeg(2000, { speedMs: 8 });
+const STEADY_LEGS = repeatLeg(2000, { speedMs: 8 });
 
 test('keeps a single peak and a single trough when downsampling', () => {
-  const series = chartLegs(
-    [...CRUISE, { speedMs: 13 }, ...CRUISE, { speedMs: 3 }, ...CRUISE],
+  const series = buildSeriesFromLegs(
+    [...STEADY_LEGS, { speedMs: 13 }, ...STEADY_LEGS, { speedMs: 3 }, ...STEADY_LEGS],
     'speedMs',
   );
 
@@ -27,7 +27,7 @@ test('draws about two samples per bucket of a 10-hour session', () => {
 });
 
 test("caps a speed spike at the session's maximum", () => {
-  const series = chartLegs(
+  const series = buildSeriesFromLegs(
     [5, 5, 30, 5].map((speedMs) => ({ speedMs })),
     'speedMs',
   );
@@ -38,25 +38,27 @@ test("caps a speed spike at the session's maximum", () => {
 test('places the peak at the true maximum, not at an earlier capped spike', () => {
   const legs = [5, 5, 30, 5, 5, 9].map((speedMs) => ({ speedMs }));
 
-  expect(chartLegs(legs, 'speedMs').maximum.point.timestampMs).toBe(TRACK_START_MS + 30_000);
+  expect(buildSeriesFromLegs(legs, 'speedMs').maximum.point.timestampMs).toBe(
+    TRACK_START_MS + 30_000,
+  );
 });
 
 test('leaves out an altitude spike', () => {
   const legs = [2, 3, 4, 900, 4, 3, 2].map((altM) => ({ speedMs: 5, altM }));
 
-  expect(chartLegs(legs, 'altM').maximum.value).toBe(4);
+  expect(buildSeriesFromLegs(legs, 'altM').maximum.value).toBe(4);
 });
 
 test('breaks the line at a long gap', () => {
   const run = repeatLeg(20, { speedMs: 8 });
 
   expect(
-    chartLegs([...run, { speedMs: 1, durationS: 600 }, ...run], 'speedMs').stretches,
+    buildSeriesFromLegs([...run, { speedMs: 1, durationS: 600 }, ...run], 'speedMs').stretches,
   ).toHaveLength(2);
 });
 
 test('has no altitude chart for a track without altitudes', () => {
-  expect(chartLegs(CRUISE, 'altM')).toBeNull();
+  expect(buildSeriesFromLegs(STEADY_LEGS, 'altM')).toBeNull();
 });
 
 test.each([

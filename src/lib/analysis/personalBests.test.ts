@@ -2,7 +2,7 @@ import { createSqlConnection } from '../../../dev/device/sqlConnection';
 import { createLocalSession } from '../sessions/localSession';
 import { insertSession } from '../sessions/sessionRepository';
 import { Database } from '../storage/database';
-import { earnsBadge, listPersonalBests } from './personalBests';
+import { qualifiesForBadge, listPersonalBests } from './personalBests';
 
 const createSession = (id, { startedAtMs = 0, ...fields }) =>
   createLocalSession({
@@ -17,7 +17,7 @@ const createSession = (id, { startedAtMs = 0, ...fields }) =>
     ...fields,
   });
 
-async function findHolders(sessions) {
+async function listBestSessionIds(sessions) {
   const database = new Database(createSqlConnection);
   for (const session of sessions) await insertSession(database, session);
   const bests = await listPersonalBests(database, null, 'kite');
@@ -30,17 +30,19 @@ test('finds the best session of each discipline that has a value', async () => {
     createSession('far', { maxSpeedMs: 10, distanceM: 9000 }),
   ];
 
-  expect(await findHolders(sessions)).toEqual({ max_speed: 'fast', distance: 'far' });
+  expect(await listBestSessionIds(sessions)).toEqual({ max_speed: 'fast', distance: 'far' });
 });
 
 test('ignores other sports', async () => {
-  expect(await findHolders([createSession('ride', { sport: 'bike', maxSpeedMs: 20 })])).toEqual({});
+  expect(
+    await listBestSessionIds([createSession('ride', { sport: 'bike', maxSpeedMs: 20 })]),
+  ).toEqual({});
 });
 
 test("ignores another account's sessions", async () => {
-  expect(await findHolders([createSession('other', { ownerId: 'other', maxSpeedMs: 20 })])).toEqual(
-    {},
-  );
+  expect(
+    await listBestSessionIds([createSession('other', { ownerId: 'other', maxSpeedMs: 20 })]),
+  ).toEqual({});
 });
 
 test('gives a tie to the earlier session', async () => {
@@ -49,12 +51,12 @@ test('gives a tie to the earlier session', async () => {
     createSession('earlier', { maxSpeedMs: 15 }),
   ];
 
-  expect(await findHolders(sessions)).toEqual({ max_speed: 'earlier' });
+  expect(await listBestSessionIds(sessions)).toEqual({ max_speed: 'earlier' });
 });
 
 test('ignores a session that is too short to upload', async () => {
   expect(
-    await findHolders([createSession('short', { endedAtMs: 40_000, maxSpeedMs: 15 })]),
+    await listBestSessionIds([createSession('short', { endedAtMs: 40_000, maxSpeedMs: 15 })]),
   ).toEqual({});
 });
 
@@ -63,5 +65,7 @@ test.each([
   ['kite', 'max_altitude', false],
   ['paragliding', 'max_altitude', true],
 ])('a %s best in %s earns a badge: %s', (sport, discipline, expected) => {
-  expect(earnsBadge({ discipline, session: createSession('best', { sport }) })).toBe(expected);
+  expect(qualifiesForBadge({ discipline, session: createSession('best', { sport }) })).toBe(
+    expected,
+  );
 });

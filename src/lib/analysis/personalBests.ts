@@ -37,7 +37,7 @@ export async function listPersonalBests(
 }
 
 /** On water, altitude, climb and ascent are GPS noise, so a best in them earns no badge. */
-export function earnsBadge({ discipline, session }: PersonalBest): boolean {
+export function qualifiesForBadge({ discipline, session }: PersonalBest): boolean {
   const isHorizontal = discipline === 'max_speed' || discipline === 'distance';
   return isHorizontal || SPORTS[session.sport].terrain !== 'water';
 }

@@ -102,7 +102,7 @@ describe('a session', () => {
     expect(await readSession(phone, guestId)).toMatchObject({ ownerId: auth.user.id });
   });
 
-  test('fails after five tries', async () => {
+  test('fails after five attempts', async () => {
     server.faults.addFault('serverError');
 
     await uploadSession(phone, sessionId);
@@ -149,7 +149,7 @@ describe('a session', () => {
     expect(await readSession(phone, sessionId)).toMatchObject({ status: 'uploading' });
   });
 
-  test('uses no tries while the token is revoked', async () => {
+  test('uses no attempts while the token is revoked', async () => {
     server.seed.revokeTokens(auth.user.id);
 
     await phone.sessionUploader.startUpload(sessionId);
@@ -195,7 +195,7 @@ describe('a photo', () => {
     expectStoredOnce();
   });
 
-  test('is marked as an error after five tries', async () => {
+  test('is marked as an error after five attempts', async () => {
     server.faults.addFault('serverError', { operation: CHUNK });
 
     await uploadSession(phone, sessionId);
@@ -204,7 +204,7 @@ describe('a photo', () => {
     expect(await readPhotos(phone, sessionId)).toMatchObject([{ uploadState: 'error' }]);
   });
 
-  test('waits twice as long before each further try', async () => {
+  test('waits twice as long before each further attempt', async () => {
     server.faults.addFault('serverError', { operation: CHUNK });
     const schedule = jest.spyOn(server.clock, 'schedule');
 
@@ -220,7 +220,7 @@ describe('a photo', () => {
     ]);
   });
 
-  test('gets five new tries whenever a chunk arrives', async () => {
+  test('gets five new attempts whenever a chunk arrives', async () => {
     server.faults.addFault('serverError', { operation: CHUNK, count: 4 });
     server.faults.addFault('serverError', { operation: CHUNK, skipCount: 5, count: 4 });
 
@@ -229,7 +229,7 @@ describe('a photo', () => {
     expectStoredOnce();
   });
 
-  test('uses no tries while the phone is offline', async () => {
+  test('uses no attempts while the phone is offline', async () => {
     server.faults.addFault('hang', { operation: CHUNK, skipCount: 1, count: 1 });
     await phone.sessionUploader.startUpload(sessionId);
     await waitForAttempts(CHUNK, 2);

@@ -24,15 +24,14 @@ async function storeSessionWithPhotos(phone) {
 async function expectUploadedExactlyOnce(server, phone, { id, photos }) {
   const storedPhotos = server.tables.photos.filter(({ photo }) => photo.sessionId === id);
   const storedSessions = server.tables.sessions.filter(({ session }) => session.id === id);
+  const findPhotoIndex = (bytes) => photos.findIndex((photo) => photo.equals(bytes));
   const acceptedChunks = server
     .listHandledRequests('appendPhotoChunk')
     .filter(({ status }) => status === 204);
 
   expect(await readSession(phone, id)).toMatchObject({ status: 'uploaded' });
   expect(storedSessions.map(({ points }) => points.length)).toEqual([25]);
-  expect(storedPhotos.map(({ bytes }) => photos.findIndex((p) => p.equals(bytes))).sort()).toEqual([
-    0, 1,
-  ]);
+  expect(storedPhotos.map(({ bytes }) => findPhotoIndex(bytes)).sort()).toEqual([0, 1]);
   expect(acceptedChunks).toHaveLength(2 * server.tables.photos.length);
 }
 
