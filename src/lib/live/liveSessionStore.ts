@@ -57,7 +57,7 @@ export class LiveSessionStore {
       }
       await updateSession(transaction, sessionId, { ownerId, wasLive: true });
       await writeLiveSession(transaction, liveSession);
-      await files.writeBytes(MARKER_FILE_NAME, new Uint8Array());
+      await files.writeBytes(MARKER_FILE_NAME, Uint8Array.of(1));
     });
     this.state.set(liveSession);
   }
