@@ -26,7 +26,7 @@ defineScene('track-idle-offline', async ({ launchApp, createUser, captureState }
 
 defineScene('track-save-no-fix', async ({ launchApp, captureState }) => {
   const { page } = await launchApp({ account: 'guest', settings: { gpsSource: 'none' } });
-  await expect(page.getByText('Searching for GPS…')).toBeVisible();
+  await expect(page.getByText('Finding GPS…')).toBeVisible();
   await captureState(page, 'track-searching');
   await startRecording(page);
   await pressButton(page, 'Stop');

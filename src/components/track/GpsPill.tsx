@@ -13,6 +13,7 @@ import { formatAge } from '@/utils/duration';
 import { formatMeasurement, joinMeasurement } from '@/utils/units';
 
 import { Pill } from '../common/Pill';
+import { useMapControlStyle } from './useMapControlStyle';
 
 /** Whether the receiver is good enough to record, before and during a session. */
 export function GpsPill() {
@@ -42,7 +43,7 @@ export function GpsPill() {
   }
   // Also with a good fix on screen: the task that records can stall by itself.
   if (recording?.lastPoint) return <LostSignalPill sinceMs={recording.lastPoint.timestampMs} />;
-  if (!fix) return <WrappingPill icon="locate-outline" label="Searching for GPS…" />;
+  if (!fix) return <WrappingPill icon="locate-outline" label="Finding GPS…" />;
 
   const label = appendAccuracy(recording ? 'Recording' : 'GPS ready', fix.accuracyM);
   const icon = recording ? 'radio-button-on' : 'locate-outline';
@@ -56,9 +57,9 @@ function LostSignalPill({ sinceMs }: { sinceMs: number }) {
 
 /** With large text on a narrow phone, the label needs a second line beside the Live toggle. */
 function WrappingPill(props: Pick<ComponentProps<typeof Pill>, 'icon' | 'color' | 'label'>) {
-  return <Pill {...props} numberOfLines={2} style={styles.pill} />;
+  return <Pill {...props} numberOfLines={2} style={[useMapControlStyle(), styles.pill]} />;
 }
 
 const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
 
-const styles = StyleSheet.create({ pill: { flexShrink: 1 } });
+const styles = StyleSheet.create({ pill: { flexShrink: 1, paddingVertical: 2 } });

@@ -1,11 +1,10 @@
 import { useRouter } from 'expo-router';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RIDER_STATUSES } from '@/constants/riderStatuses';
-import { radii, spacing, touchTargets } from '@/constants/theme';
+import { spacing, touchTargets } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { useUserId } from '@/hooks/useUserId';
 import {
   selectIsInterrupted,
@@ -19,6 +18,7 @@ import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Toggle } from '../common/Toggle';
 import { Touchable } from '../common/Touchable';
+import { useMapControlStyle } from './useMapControlStyle';
 
 interface LiveToggleProps {
   isOn: boolean;
@@ -28,7 +28,7 @@ interface LiveToggleProps {
 
 /** Switching off needs no account or connection. */
 export function LiveToggle({ isOn, isBusy, onPress }: LiveToggleProps) {
-  const styles = useStyles();
+  const surfaceStyle = useMapControlStyle();
   const canGoLive = useAppSelector((state) => {
     const { account, isOnline } = state.services;
     const isAuthorized = account.user !== null && !account.isTokenRejected;
@@ -36,7 +36,7 @@ export function LiveToggle({ isOn, isBusy, onPress }: LiveToggleProps) {
     return isAuthorized && isOnline && !isReplaced && !selectIsInterrupted(state);
   });
   return (
-    <View style={styles.toggleSurface}>
+    <View style={surfaceStyle}>
       <Touchable
         role="switch"
         aria-label="Live"
@@ -62,7 +62,7 @@ interface LiveActionsProps {
 
 /** Below the toggle: why it is disabled, or what a live rider can do. */
 export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
-  const styles = useStyles();
+  const surfaceStyle = useMapControlStyle();
   const router = useRouter();
   const isGuest = useUserId() === null;
   const isOnline = useAppSelector((state) => state.services.isOnline);
@@ -72,7 +72,12 @@ export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
   if (isGuest) {
     return (
       <Touchable onPress={() => router.push('/sign-in')} style={styles.pillButton}>
-        <Pill icon="log-in-outline" color="accent" label="Sign in to go live" />
+        <Pill
+          icon="log-in-outline"
+          color="accent"
+          label="Sign in to go live"
+          style={surfaceStyle}
+        />
       </Touchable>
     );
   }
@@ -86,7 +91,7 @@ export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
           onPress={() => onOpenRiderStatus()}
           style={styles.pillButton}
         >
-          <Pill icon={icon} color={color} label={label} style={styles.statusPill} />
+          <Pill icon={icon} color={color} label={label} style={[surfaceStyle, styles.statusPill]} />
         </Touchable>
       </>
     );
@@ -95,32 +100,37 @@ export function LiveActions({ isArmed, onOpenRiderStatus }: LiveActionsProps) {
     return (
       <>
         <ShareLinkButton />
-        <Pill icon="radio-outline" color="accent" label="Goes live at Start" />
+        <Pill icon="radio-outline" color="accent" label="Goes live at Start" style={surfaceStyle} />
       </>
     );
   }
-  return isOnline ? null : <Pill icon="cloud-offline-outline" label="Live needs a connection" />;
+  return isOnline ? null : (
+    <Pill icon="cloud-offline-outline" label="Live needs a connection" style={surfaceStyle} />
+  );
 }
 
 function ShareLinkButton() {
+  const surfaceStyle = useMapControlStyle();
   const { device, runDetached } = useServices();
   const followUrl = useAppSelector(({ services: { settings } }) =>
     settings.publicFollow ? settings.followUrl : null,
   );
   if (followUrl === null) return null;
   return (
-    <IconButton
-      icon="share-outline"
-      label="Share follow link"
-      onPress={() =>
-        runDetached(device.sharing.shareText(`Follow me live on Gustline: ${followUrl}`))
-      }
-    />
+    <View style={surfaceStyle}>
+      <IconButton
+        variant="plain"
+        icon="share-outline"
+        label="Share follow link"
+        onPress={() =>
+          runDetached(device.sharing.shareText(`Follow me live on Gustline: ${followUrl}`))
+        }
+      />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  toggleSurface: { borderRadius: radii.full, backgroundColor: colors.raised },
+const styles = StyleSheet.create({
   toggle: {
     minHeight: touchTargets.regular,
     flexDirection: 'row',
@@ -131,4 +141,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pillButton: { minHeight: touchTargets.regular, flexShrink: 1, justifyContent: 'center' },
   statusPill: { minHeight: touchTargets.regular, paddingHorizontal: spacing.lg },
-}));
+});

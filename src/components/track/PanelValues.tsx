@@ -29,7 +29,7 @@ export function SummaryValues() {
   );
 }
 
-/** All nine values. `onLock` is absent before Start. */
+/** All nine values. `onLock` is absent while nothing is being recorded. */
 export function AllValues({ onLock }: { onLock?(): void }) {
   const sport = useAppSelector((state) => state.services.preferences.sport);
   const values = useRecordingValues();

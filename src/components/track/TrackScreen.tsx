@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useServices } from '@/hooks/useServices';
+import { selectIsTaskRunning } from '@/store/trackingSelectors';
 import type { MapRegion } from '@/utils/geodesy';
 
 import { IconButton } from '../common/IconButton';
@@ -17,6 +18,7 @@ import { TouchLock } from './TouchLock';
 import { TrackControls } from './TrackControls';
 import { TrackMap } from './TrackMap';
 import { TrackNotices } from './TrackNotices';
+import { useMapControlStyle } from './useMapControlStyle';
 import { useTrackActions } from './useTrackActions';
 import { useWindowSize } from './useWindowSize';
 
@@ -45,6 +47,8 @@ function useSessionState<Value>(sessionId: string | null, initialValue: Value) {
 
 export function TrackScreen() {
   const actions = useTrackActions();
+  const mapControlStyle = useMapControlStyle();
+  const isRunning = useAppSelector(selectIsTaskRunning);
   const sessionId = useAppSelector((state) => state.services.recording?.session.id ?? null);
   const isRecording = sessionId !== null;
   // On a short window the open panel leaves too little map to open by itself.
@@ -54,7 +58,7 @@ export function TrackScreen() {
   const [frozenRegion, setFrozenRegion] = useSessionState<MapRegion | null>(sessionId, null);
   const [panelHeightPt, setPanelHeightPt] = useState(0);
   const mapTopPaddingPt = isShortWindow && isPanelOpen ? ONE_ROW_HEIGHT_PT : TWO_ROW_HEIGHT_PT;
-  useKeepScreenOn(isRecording);
+  useKeepScreenOn(isRunning);
 
   if (isLocked) return <TouchLock onUnlock={() => setIsLocked(false)} />;
 
@@ -84,8 +88,9 @@ export function TrackScreen() {
             />
           </View>
           {frozenRegion && (
-            <View style={styles.recentreButton}>
+            <View style={[mapControlStyle, styles.recentreButton]}>
               <IconButton
+                variant="plain"
                 icon="locate"
                 label="Centre on me"
                 onPress={() => setFrozenRegion(null)}
@@ -97,7 +102,7 @@ export function TrackScreen() {
           isOpen={isPanelOpen}
           onOpenChange={setIsPanelOpen}
           onHeightChange={setPanelHeightPt}
-          onLock={isRecording ? () => setIsLocked(true) : undefined}
+          onLock={isRunning ? () => setIsLocked(true) : undefined}
           notices={<TrackNotices openDialog={actions.openDialog} />}
           controls={
             <TrackControls

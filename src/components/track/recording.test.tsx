@@ -34,7 +34,7 @@ describe('GPS quality before Start', () => {
     [60, 'Weak GPS · ±60 m'],
   ])('shows an accuracy of %i m as "%s"', async (accuracyM, expected) => {
     const { device } = await renderApp();
-    await screen.findByText('Searching for GPS…');
+    await screen.findByText('Finding GPS…');
     await waitUntil(async () => {
       await emitFixes(device, 1, { accuracyM });
       expect(screen.getByText(expected)).toBeVisible();
@@ -200,6 +200,13 @@ describe('field case 7: a relaunch after 3 h', () => {
     await pressControl('Save');
 
     await waitUntil(() => expect(services.recorder.state.get()).toBeNull());
+  });
+
+  it('offers no touch lock', async () => {
+    await renderInterruptedRecording();
+    await pressControl('Close');
+    await screen.findByText('Ascent');
+    expect(screen.queryByRole('button', { name: 'Lock' })).toBeNull();
   });
 
   it('records again after Continue', async () => {
