@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { radii, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useElapsedTime } from '@/hooks/useElapsedTime';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRecordingValues } from '@/hooks/useRecordingValues';
 import { useReturnToTrack } from '@/hooks/useReturnToTrack';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -37,6 +38,7 @@ function selectAppearance(state: RootState) {
 export function RecordingBar() {
   const styles = useStyles();
   const returnToTrack = useReturnToTrack();
+  const isNarrowWindow = useIsNarrowWindow();
   const appearance = useAppSelector(selectAppearance);
   if (!appearance) return null;
 
@@ -49,7 +51,7 @@ export function RecordingBar() {
           variant="captionStrong"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={isNarrowWindow ? 1 : 1.4}
           style={styles.label}
         >
           {label}
