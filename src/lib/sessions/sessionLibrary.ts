@@ -184,8 +184,7 @@ export class SessionLibrary {
     try {
       for (const id of await listUnpackedSessionIds(database)) {
         await database.runTransaction(async (transaction) => {
-          const points = await listRecordedPoints(transaction, id);
-          if (points.length > 0) await storePackedTrack(transaction, id, points);
+          await storePackedTrack(transaction, id, await listRecordedPoints(transaction, id));
         });
       }
     } catch (error) {

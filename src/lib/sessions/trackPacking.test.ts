@@ -88,6 +88,14 @@ describe('a trimmed session in a database of schema version 1', () => {
   });
 });
 
+test('a session without points stores no BLOB', async () => {
+  const phone = await startPhone(null, null, createTestDevice());
+
+  await storeSession(phone, { points: [], startedAtMs: 0, endedAtMs: 90_000 });
+
+  expect(await phone.database.getAll('SELECT * FROM packed_tracks')).toEqual([]);
+});
+
 test('deleting a session deletes its packed track', async () => {
   const phone = await startPhone(null, null, createTestDevice());
 

@@ -41,6 +41,8 @@ export async function storePackedTrack(
   sessionId: string,
   points: readonly TrackPoint[],
 ): Promise<void> {
+  // expo-sqlite can bind an empty BLOB as NULL.
+  if (points.length === 0) return;
   await executor.run('DELETE FROM track_points WHERE session_id = ?', [sessionId]);
   await executor.run('INSERT OR REPLACE INTO packed_tracks (session_id, points) VALUES (?, ?)', [
     sessionId,
