@@ -18,7 +18,11 @@ const HAS_LARGE_TEXT = Boolean(process.env.SCREENSHOT_LARGE_TEXT);
 async function captureThemes(page: Page, name: string) {
   const suffix = (IS_SMALL ? '-small' : '') + (HAS_LARGE_TEXT ? '-large-text' : '');
   if (IS_SMALL) await page.setViewportSize(SMALL_VIEWPORT);
-  if (HAS_LARGE_TEXT) await page.evaluate(enlargeText);
+  if (HAS_LARGE_TEXT) {
+    // The scale limits depend on the window, so the app must first render at the new size.
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.evaluate(enlargeText);
+  }
   for (const [theme, colorScheme] of Object.entries(COLOR_SCHEMES)) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
