@@ -172,6 +172,13 @@ describeContract(({ createClient, signUp }) => {
     expect(data).toMatchObject({ totalCount: 2, riders: [{ userId: fastRider.id }] });
   });
 
+  test('the speed of a silent rider sorts as unknown', async () => {
+    const slowRider = await goLive({ lat: 20, lon: 20, speedMs: 1 });
+    const silentRider = await goLive({ lat: 20, lon: 20, speedMs: 20, fixAgeS: 90 });
+    const params = { bbox: '19,19,21,21', sort: 'speed' };
+    expect(await listRiderIds(slowRider, params)).toEqual([slowRider.id, silentRider.id]);
+  });
+
   test('the area and the proximity order work across 180°', async () => {
     const farRider = await goLive({ lat: -16.8, lon: 179.2 });
     const nearRider = await goLive({ lat: -16.8, lon: -179.9 });

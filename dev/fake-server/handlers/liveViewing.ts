@@ -10,8 +10,10 @@ import {
   type Reply,
 } from '../operation';
 
+const MAX_ONLINE_AGE_MS = 60_000;
 const MAX_LIVE_AGE_MS = 10 * 60_000;
 const MAX_RETAINED_AGE_MS = 24 * 3_600_000;
+const UNKNOWN_SORT_VALUE = Number.MIN_SAFE_INTEGER;
 
 const SORT_FIELDS = {
   altitude: 'altM',
@@ -47,12 +49,14 @@ function isInBoundingBox({ lat, lon }: LivePosition, bbox: string): boolean {
 
 /** A higher value sorts first. */
 function computeSortValue(
-  { tables, userId, parameters }: OperationRequest,
+  { tables, userId, timeMs, parameters }: OperationRequest,
   position: LivePosition,
 ): number {
   const sort = parameters.sort as LiveSort | undefined;
   if (!sort) return Number(tables.isSelfOrFollowed(userId, position.userId));
-  if (sort !== 'proximity') return position[SORT_FIELDS[sort]] ?? -Number.MAX_SAFE_INTEGER;
+  const isSilent = position.isEnded || timeMs - Date.parse(position.updatedAt) > MAX_ONLINE_AGE_MS;
+  if (isSilent && (sort === 'speed' || sort === 'climb')) return UNKNOWN_SORT_VALUE;
+  if (sort !== 'proximity') return position[SORT_FIELDS[sort]] ?? UNKNOWN_SORT_VALUE;
   const [lat = 0, lon = 0] = parameters.origin?.split(',').map(Number) ?? [];
   return -computeDistanceM({ lat, lon }, position);
 }

@@ -30,5 +30,10 @@ pub async fn delete_expired_live_data(pool: &PgPool) -> sqlx::Result<()> {
     )
     .execute(pool)
     .await?;
+
+    // Far longer than any snapshot or request lasts.
+    sqlx::query!("DELETE FROM live_withdrawals WHERE created_at < now() - interval '2 minutes'")
+        .execute(pool)
+        .await?;
     Ok(())
 }

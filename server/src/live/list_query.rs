@@ -2,13 +2,30 @@
 
 use std::num::NonZeroUsize;
 
+use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
 
-use super::snapshot::RiderMetrics;
+use super::position::LivePosition;
 use crate::error::{ApiError, ApiResult};
 
-/// `proximity` puts the nearest rider first, the others the highest value. Unknown values are last.
+/// A position, prepared for sorting by proximity.
+pub struct Candidate {
+    pub position: LivePosition,
+    direction: UnitVector,
+}
+
+impl From<LivePosition> for Candidate {
+    fn from(position: LivePosition) -> Self {
+        Self {
+            direction: UnitVector::from_coordinates(position.lat, position.lon),
+            position,
+        }
+    }
+}
+
+/// `proximity` puts the nearest rider first, the others the highest value. Unknown values are last,
+/// as are the speed and the climb of a rider who has been silent for over 60 s.
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum LiveSort {
@@ -36,7 +53,7 @@ pub struct LiveListQuery {
     bbox: Option<BoundingBox>,
     /// `lat,lon` in degrees. Required for `sort=proximity`.
     #[param(value_type = Option<String>)]
-    origin: Option<Origin>,
+    origin: Option<UnitVector>,
     /// Without it, the caller and the riders whom they follow come first.
     sort: Option<LiveSort>,
     pub scope: Option<LiveScope>,
@@ -60,23 +77,32 @@ impl LiveListQuery {
         self.limit.map_or(usize::MAX, NonZeroUsize::get)
     }
 
-    pub fn is_in_area(&self, rider: &RiderMetrics) -> bool {
-        self.bbox.as_ref().is_none_or(|bbox| bbox.contains(rider))
+    pub fn is_in_area(&self, position: &LivePosition) -> bool {
+        self.bbox
+            .as_ref()
+            .is_none_or(|bbox| bbox.contains(position))
     }
 
     /// A higher value sorts first.
-    pub fn compute_sort_value(&self, rider: &RiderMetrics, is_followed: bool) -> f64 {
+    pub fn compute_sort_value(
+        &self,
+        candidate: &Candidate,
+        is_followed: bool,
+        online_after: DateTime<Utc>,
+    ) -> f64 {
+        let position = &candidate.position;
+        let is_online = || !position.is_ended && position.updated_at >= online_after;
         let value = match self.sort {
             None => Some(f64::from(is_followed)),
             Some(LiveSort::Proximity) => self
                 .origin
                 .as_ref()
-                .map(|origin| origin.compute_angle_cosine(rider)),
-            Some(LiveSort::Altitude) => rider.alt_m,
-            Some(LiveSort::Climb) => rider.climb_ms,
-            Some(LiveSort::Speed) => rider.speed_ms,
-            Some(LiveSort::MaxSpeed) => Some(rider.max_speed_ms),
-            Some(LiveSort::SessionDistance) => Some(rider.distance_m),
+                .map(|origin| origin.compute_angle_cosine(&candidate.direction)),
+            Some(LiveSort::Altitude) => position.alt_m,
+            Some(LiveSort::Climb) => position.climb_ms.filter(|_| is_online()),
+            Some(LiveSort::Speed) => position.speed_ms.filter(|_| is_online()),
+            Some(LiveSort::MaxSpeed) => Some(position.max_speed_ms),
+            Some(LiveSort::SessionDistance) => Some(position.distance_m),
         };
         value.unwrap_or(f64::NEG_INFINITY)
     }
@@ -92,13 +118,13 @@ struct BoundingBox {
 }
 
 impl BoundingBox {
-    fn contains(&self, rider: &RiderMetrics) -> bool {
+    fn contains(&self, position: &LivePosition) -> bool {
         let is_within_longitudes = if self.west <= self.east {
-            (self.west..=self.east).contains(&rider.lon)
+            (self.west..=self.east).contains(&position.lon)
         } else {
-            rider.lon >= self.west || rider.lon <= self.east
+            position.lon >= self.west || position.lon <= self.east
         };
-        is_within_longitudes && (self.south..=self.north).contains(&rider.lat)
+        is_within_longitudes && (self.south..=self.north).contains(&position.lat)
     }
 }
 
@@ -118,34 +144,38 @@ impl TryFrom<String> for BoundingBox {
     }
 }
 
+/// The direction of a point from the centre of the Earth.
 #[derive(Deserialize)]
 #[serde(try_from = "String")]
-struct Origin {
-    lat_sine: f64,
-    lat_cosine: f64,
-    lon: f64,
+struct UnitVector {
+    x: f64,
+    y: f64,
+    z: f64,
 }
 
-impl Origin {
+impl UnitVector {
+    fn from_coordinates(lat: f64, lon: f64) -> Self {
+        let (lat_sine, lat_cosine) = lat.to_radians().sin_cos();
+        let (lon_sine, lon_cosine) = lon.to_radians().sin_cos();
+        Self {
+            x: lat_cosine * lon_cosine,
+            y: lat_cosine * lon_sine,
+            z: lat_sine,
+        }
+    }
+
     /// The cosine of the great-circle angle. It orders like the distance, reversed, at less cost.
-    fn compute_angle_cosine(&self, rider: &RiderMetrics) -> f64 {
-        let (lat_sine, lat_cosine) = rider.lat.to_radians().sin_cos();
-        let lon_difference_cosine = (rider.lon - self.lon).to_radians().cos();
-        self.lat_sine * lat_sine + self.lat_cosine * lat_cosine * lon_difference_cosine
+    fn compute_angle_cosine(&self, other: &Self) -> f64 {
+        self.x * other.x + self.y * other.y + self.z * other.z
     }
 }
 
-impl TryFrom<String> for Origin {
+impl TryFrom<String> for UnitVector {
     type Error = &'static str;
 
     fn try_from(text: String) -> Result<Self, Self::Error> {
         let [lat, lon] = parse_degrees(&text, [90.0, 180.0]).ok_or("must be lat,lon in degrees")?;
-        let (lat_sine, lat_cosine) = lat.to_radians().sin_cos();
-        Ok(Self {
-            lat_sine,
-            lat_cosine,
-            lon,
-        })
+        Ok(Self::from_coordinates(lat, lon))
     }
 }
 

@@ -1,8 +1,9 @@
-//! Stored positions, and the one query that decides who sees them.
+//! Stored positions, and the queries that decide who sees them.
 
 use chrono::{DateTime, Utc};
+use futures_util::Stream;
 use serde::{Deserialize, Serialize};
-use sqlx::PgExecutor;
+use sqlx::{PgExecutor, PgPool};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -19,9 +20,12 @@ pub enum RiderStatus {
 }
 
 /// Names ending in `Ms` are in metres per second. Unknown values are null.
-#[derive(Serialize, ToSchema)]
+#[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct LivePosition {
+    /// What a row of `live_withdrawals` refers to.
+    #[serde(skip)]
+    pub id: i64,
     pub user_id: Uuid,
     pub display_name: String,
     pub sport: Sport,
@@ -80,9 +84,10 @@ pub async fn fetch_visible_positions(
                 INTERSECT
                 SELECT follower_id FROM follows WHERE followee_id = $1)
            )
-           SELECT user_id, display_name, sport AS "sport: _", session_id, sequence_number,
-               started_at, updated_at, lat, lon, accuracy_m, alt_m, speed_ms, climb_ms,
-               avg_speed_ms, distance_m, ascent_m, descent_m, max_speed_ms, max_alt_m, max_climb_ms,
+           SELECT live_positions.id, user_id, display_name, sport AS "sport: _", session_id,
+               sequence_number, started_at, updated_at, lat, lon, accuracy_m, alt_m, speed_ms,
+               climb_ms, avg_speed_ms, distance_m, ascent_m, descent_m, max_speed_ms, max_alt_m,
+               max_climb_ms,
                CASE WHEN is_friend THEN battery_pct END AS battery_pct,
                CASE WHEN is_friend THEN rider_status END AS "rider_status: _",
                is_ended, is_live AS "is_live!"
@@ -104,4 +109,29 @@ pub async fn fetch_visible_positions(
     )
     .fetch_all(executor)
     .await
+}
+
+/// The positions that any account may see, as a stranger sees them. Does not apply blocks.
+/// A change that removes a position from this result must insert into `live_withdrawals`.
+pub fn stream_public_positions(
+    pool: &PgPool,
+    server_time: DateTime<Utc>,
+) -> impl Stream<Item = sqlx::Result<LivePosition>> {
+    sqlx::query_as!(
+        LivePosition,
+        r#"SELECT live_positions.id, user_id, display_name, sport AS "sport: _", session_id,
+               sequence_number, started_at, updated_at, lat, lon, accuracy_m, alt_m, speed_ms,
+               climb_ms, avg_speed_ms, distance_m, ascent_m, descent_m, max_speed_ms, max_alt_m,
+               max_climb_ms,
+               NULL::smallint AS battery_pct,
+               NULL::rider_status AS "rider_status: _",
+               is_ended, true AS "is_live!"
+           FROM live_positions
+           JOIN users ON users.id = user_id
+           WHERE NOT is_ended AND updated_at > $1
+               AND suspended_at IS NULL
+               AND live_visibility = 'everyone'"#,
+        server_time - MAX_LIVE_AGE,
+    )
+    .fetch(pool)
 }

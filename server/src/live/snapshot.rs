@@ -1,69 +1,61 @@
-//! A per-replica copy of the values that `GET /live` filters and sorts by.
+//! A per-replica copy of the public positions, from which `GET /live` lists strangers.
 //!
-//! It only selects candidates. What a response contains is read from PostgreSQL per request, so a
-//! stale snapshot never shows a position that the viewer may no longer see.
+//! A snapshot can be 2 s old. Each request therefore leaves out the positions that were withdrawn
+//! since, so it never shows one that the viewer may no longer see.
 
 use std::{
     sync::{Arc, PoisonError, RwLock},
     time::{Duration, Instant},
 };
 
+use futures_util::TryStreamExt;
 use sqlx::PgPool;
 use tokio::sync::Mutex;
-use uuid::Uuid;
 
-use super::{MAX_LIVE_AGE, get_server_time, position::LivePosition};
+use super::{get_server_time, list_query::Candidate, position::stream_public_positions};
 
 /// The first request past this age loads a new snapshot.
 const RELOAD_AGE: Duration = Duration::from_secs(1);
 /// Up to this age, the other requests use the old snapshot instead of waiting for that load.
 const MAX_STALE_AGE: Duration = Duration::from_secs(2);
-/// A smaller snapshot loads in about a millisecond, so it is loaded anew for every request.
+/// A smaller snapshot loads in a few milliseconds, so it is loaded anew for every request.
 pub const MIN_REUSED_RIDER_COUNT: usize = 500;
 
-pub struct RiderMetrics {
-    pub user_id: Uuid,
-    pub lat: f64,
-    pub lon: f64,
-    pub alt_m: Option<f64>,
-    pub climb_ms: Option<f64>,
-    pub speed_ms: Option<f64>,
-    pub max_speed_ms: f64,
-    pub distance_m: f64,
-}
-
-impl From<&LivePosition> for RiderMetrics {
-    fn from(position: &LivePosition) -> Self {
-        Self {
-            user_id: position.user_id,
-            lat: position.lat,
-            lon: position.lon,
-            alt_m: position.alt_m,
-            climb_ms: position.climb_ms,
-            speed_ms: position.speed_ms,
-            max_speed_ms: position.max_speed_ms,
-            distance_m: position.distance_m,
-        }
-    }
-}
-
-struct Snapshot {
+pub(super) struct Snapshot {
     load_started_at: Instant,
-    riders: Arc<Vec<RiderMetrics>>,
+    /// The `pg_snapshot` from just before the load: the transactions that `candidates` reflects.
+    pub committed_transactions: String,
+    pub candidates: Vec<Candidate>,
+}
+
+impl Snapshot {
+    async fn load(pool: &PgPool) -> sqlx::Result<Self> {
+        let load_started_at = Instant::now();
+        let committed_transactions =
+            sqlx::query_scalar!(r#"SELECT pg_current_snapshot()::text AS "transactions!""#)
+                .fetch_one(pool)
+                .await?;
+        let candidates = stream_public_positions(pool, get_server_time())
+            .map_ok(Candidate::from)
+            .try_collect()
+            .await?;
+        Ok(Self {
+            load_started_at,
+            committed_transactions,
+            candidates,
+        })
+    }
 }
 
 #[derive(Default)]
 pub struct SnapshotCache {
-    snapshot: RwLock<Option<Snapshot>>,
+    snapshot: RwLock<Option<Arc<Snapshot>>>,
     load_mutex: Mutex<()>,
 }
 
 impl SnapshotCache {
-    /// Returns the live riders that are visible to everyone. Concurrent callers share one load.
-    pub(super) async fn get_public_riders(
-        &self,
-        pool: &PgPool,
-    ) -> sqlx::Result<Arc<Vec<RiderMetrics>>> {
+    /// Concurrent callers share one load.
+    pub(super) async fn get_snapshot(&self, pool: &PgPool) -> sqlx::Result<Arc<Snapshot>> {
         let requested_at = Instant::now();
         let is_loading = self.load_mutex.try_lock().is_err();
         let max_age = if is_loading {
@@ -71,49 +63,31 @@ impl SnapshotCache {
         } else {
             RELOAD_AGE
         };
-        if let Some(riders) = self.find_cached_riders(requested_at, max_age) {
-            return Ok(riders);
+        if let Some(snapshot) = self.find_cached_snapshot(requested_at, max_age) {
+            return Ok(snapshot);
         }
 
         let _guard = self.load_mutex.lock().await;
-        if let Some(riders) = self.find_cached_riders(requested_at, RELOAD_AGE) {
-            return Ok(riders);
+        if let Some(snapshot) = self.find_cached_snapshot(requested_at, RELOAD_AGE) {
+            return Ok(snapshot);
         }
-        let load_started_at = Instant::now();
-        let riders = Arc::new(fetch_public_riders(pool).await?);
+        let snapshot = Arc::new(Snapshot::load(pool).await?);
         *self
             .snapshot
             .write()
-            .unwrap_or_else(PoisonError::into_inner) = Some(Snapshot {
-            load_started_at,
-            riders: Arc::clone(&riders),
-        });
-        Ok(riders)
+            .unwrap_or_else(PoisonError::into_inner) = Some(Arc::clone(&snapshot));
+        Ok(snapshot)
     }
 
-    fn find_cached_riders(
+    fn find_cached_snapshot(
         &self,
         requested_at: Instant,
         max_age: Duration,
-    ) -> Option<Arc<Vec<RiderMetrics>>> {
+    ) -> Option<Arc<Snapshot>> {
         let guard = self.snapshot.read().unwrap_or_else(PoisonError::into_inner);
         let snapshot = guard.as_ref()?;
-        let is_reused = snapshot.riders.len() >= MIN_REUSED_RIDER_COUNT;
+        let is_reused = snapshot.candidates.len() >= MIN_REUSED_RIDER_COUNT;
         let max_age = if is_reused { max_age } else { Duration::ZERO };
-        (requested_at <= snapshot.load_started_at + max_age).then(|| Arc::clone(&snapshot.riders))
+        (requested_at <= snapshot.load_started_at + max_age).then(|| Arc::clone(snapshot))
     }
-}
-
-async fn fetch_public_riders(pool: &PgPool) -> sqlx::Result<Vec<RiderMetrics>> {
-    sqlx::query_as!(
-        RiderMetrics,
-        "SELECT user_id, lat, lon, alt_m, climb_ms, speed_ms, max_speed_ms, distance_m
-         FROM live_positions
-         JOIN users ON users.id = user_id
-         WHERE NOT is_ended AND updated_at > $1
-             AND live_visibility = 'everyone' AND suspended_at IS NULL",
-        get_server_time() - MAX_LIVE_AGE,
-    )
-    .fetch_all(pool)
-    .await
 }

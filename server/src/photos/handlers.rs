@@ -169,16 +169,16 @@ pub async fn delete_photo(
     user: AuthenticatedUser,
     Path((session_id, photo_id)): Path<(Uuid, Uuid)>,
 ) -> ApiResult<StatusCode> {
-    let object_id = sqlx::query_scalar!(
-        "DELETE FROM photos WHERE user_id = $1 AND session_id = $2 AND id = $3
-         RETURNING object_id",
+    let object_ids = sqlx::query_scalar!(
+        r#"DELETE FROM photos WHERE user_id = $1 AND session_id = $2 AND id = $3
+           RETURNING list_object_ids(photos) AS "object_ids!""#,
         user.id,
         session_id,
         photo_id,
     )
     .fetch_optional(&state.pool)
     .await?
-    .flatten();
-    cleanup::try_delete_objects(&state, object_id.as_slice()).await;
+    .unwrap_or_default();
+    cleanup::try_delete_objects(&state, &object_ids).await;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -1,5 +1,6 @@
-//! Session photos: resumable uploads staged in PostgreSQL, and finished files in the object store.
+//! Session photos: resumable uploads, whose chunks and finished files are in the object store.
 
+mod assembly;
 mod cleanup;
 mod handlers;
 mod queries;

@@ -44,8 +44,8 @@ pub async fn delete_photos(
     session_id: Option<Uuid>,
 ) -> sqlx::Result<Vec<Uuid>> {
     let object_ids = sqlx::query_scalar!(
-        "DELETE FROM photos WHERE user_id = $1 AND ($2::uuid IS NULL OR session_id = $2)
-         RETURNING object_id",
+        r#"DELETE FROM photos WHERE user_id = $1 AND ($2::uuid IS NULL OR session_id = $2)
+           RETURNING list_object_ids(photos) AS "object_ids!""#,
         user_id,
         session_id,
     )

@@ -1,7 +1,6 @@
 //! Upload state in PostgreSQL. Each write names the offset that it expects, so of several
 //! concurrent requests at one offset exactly one takes effect.
 
-use axum::body::Bytes;
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
@@ -31,46 +30,7 @@ pub async fn fetch_upload(
     .ok_or_else(|| ApiError::not_found("upload"))
 }
 
-/// Returns false when the upload is no longer at `upload.offset`.
-pub async fn stage_chunk(
-    executor: impl PgExecutor<'_>,
-    upload: &Upload,
-    chunk: &[u8],
-) -> sqlx::Result<bool> {
-    let result = sqlx::query!(
-        "WITH advanced AS (
-             UPDATE photos SET received_byte_count = $2 + length($3::bytea), updated_at = now()
-             WHERE upload_id = $1 AND received_byte_count = $2
-             RETURNING upload_id
-         )
-         INSERT INTO photo_chunks (upload_id, byte_offset, data)
-         SELECT upload_id, $2, $3 FROM advanced",
-        upload.id,
-        upload.offset,
-        chunk,
-    )
-    .execute(executor)
-    .await?;
-    Ok(result.rows_affected() == 1)
-}
-
-/// Returns the chunks before `upload.offset`, or `None` when the upload is no longer there.
-pub async fn fetch_chunks(
-    executor: impl PgExecutor<'_>,
-    upload: &Upload,
-) -> sqlx::Result<Option<Vec<Bytes>>> {
-    let chunks = sqlx::query_scalar!(
-        "SELECT data FROM photo_chunks WHERE upload_id = $1 ORDER BY byte_offset",
-        upload.id,
-    )
-    .fetch_all(executor)
-    .await?;
-    let staged_byte_count: usize = chunks.iter().map(Vec::len).sum();
-    let is_at_offset = i32::try_from(staged_byte_count) == Ok(upload.offset);
-    Ok(is_at_offset.then(|| chunks.into_iter().map(Bytes::from).collect()))
-}
-
-/// Returns a new object ID, which counts as orphaned until [`attach_object`] succeeds.
+/// Returns a new object ID, which counts as orphaned until a chunk or a photo refers to it.
 pub async fn reserve_object_id(executor: impl PgExecutor<'_>) -> sqlx::Result<Uuid> {
     sqlx::query_scalar!(
         "INSERT INTO orphaned_objects (object_id) VALUES (gen_random_uuid()) RETURNING object_id"
@@ -79,8 +39,55 @@ pub async fn reserve_object_id(executor: impl PgExecutor<'_>) -> sqlx::Result<Uu
     .await
 }
 
+/// Advances the upload to `new_offset`. Returns false when it is no longer at `upload.offset`.
+pub async fn attach_chunk(
+    executor: impl PgExecutor<'_>,
+    upload: &Upload,
+    new_offset: i32,
+    object_id: Uuid,
+) -> sqlx::Result<bool> {
+    let result = sqlx::query!(
+        "WITH advanced AS (
+             UPDATE photos SET received_byte_count = $3, updated_at = now()
+             WHERE upload_id = $1 AND received_byte_count = $2
+             RETURNING upload_id
+         ), deleted_reservation AS (
+             DELETE FROM orphaned_objects WHERE object_id = $4 AND EXISTS (SELECT FROM advanced)
+         )
+         INSERT INTO photo_chunks (upload_id, byte_offset, object_id)
+         SELECT upload_id, $2, $4 FROM advanced",
+        upload.id,
+        upload.offset,
+        new_offset,
+        object_id,
+    )
+    .execute(executor)
+    .await?;
+    Ok(result.rows_affected() == 1)
+}
+
+pub struct StagedChunk {
+    pub object_id: Option<Uuid>,
+    /// In place of `object_id`, for a chunk that release 1.0 staged in PostgreSQL.
+    pub data: Option<Vec<u8>>,
+}
+
+/// Returns the chunks in the order of the file.
+pub async fn fetch_chunks(
+    executor: impl PgExecutor<'_>,
+    upload: &Upload,
+) -> sqlx::Result<Vec<StagedChunk>> {
+    sqlx::query_as!(
+        StagedChunk,
+        "SELECT object_id, data FROM photo_chunks WHERE upload_id = $1 ORDER BY byte_offset",
+        upload.id,
+    )
+    .fetch_all(executor)
+    .await
+}
+
 /// Completes the upload. Returns false when it is no longer at `upload.offset`.
-pub async fn attach_object(
+pub async fn attach_photo(
     executor: impl PgExecutor<'_>,
     upload: &Upload,
     object_id: Uuid,
@@ -104,13 +111,18 @@ pub async fn attach_object(
     .await
 }
 
-pub async fn discard_upload(executor: impl PgExecutor<'_>, upload: &Upload) -> sqlx::Result<()> {
-    sqlx::query!(
-        "DELETE FROM photos WHERE upload_id = $1 AND received_byte_count = $2",
+/// Deletes the upload if it is still at `upload.offset`, and returns the IDs of its objects.
+pub async fn delete_upload(
+    executor: impl PgExecutor<'_>,
+    upload: &Upload,
+) -> sqlx::Result<Vec<Uuid>> {
+    let object_ids = sqlx::query_scalar!(
+        r#"DELETE FROM photos WHERE upload_id = $1 AND received_byte_count = $2
+           RETURNING list_object_ids(photos) AS "object_ids!""#,
         upload.id,
         upload.offset,
     )
-    .execute(executor)
+    .fetch_optional(executor)
     .await?;
-    Ok(())
+    Ok(object_ids.unwrap_or_default())
 }

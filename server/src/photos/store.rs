@@ -1,26 +1,28 @@
 //! The object store at `MEDIA_URL`.
 
-use std::time::Duration;
+use std::{num::NonZeroU32, time::Duration};
 
 use anyhow::{Context, anyhow};
-use axum::body::Body;
+use axum::body::{Body, Bytes};
 use futures_util::{StreamExt, TryStreamExt, stream};
+use governor::{DefaultDirectRateLimiter, Quota, RateLimiter};
 use object_store::{
     GetResultPayload, ObjectStore, ObjectStoreExt, PutPayload, RetryConfig, aws::AmazonS3Builder,
     local::LocalFileSystem, path::Path, prefix::PrefixStore,
 };
-use tokio::sync::{Semaphore, SemaphorePermit};
+use tokio::sync::{Mutex, Semaphore, SemaphorePermit};
 use tokio_util::io::ReaderStream;
 use url::Url;
 use uuid::Uuid;
 
 use crate::error::{ApiError, ErrorCode};
 
-const MAX_CONCURRENT_STAGING_COUNT: usize = 2;
+/// A directory store can share its disk with PostgreSQL, whose commits would wait behind a burst
+/// of uploads. Each byte of a photo is written twice.
+const WRITE_KIB_QUOTA: Quota = Quota::per_second(NonZeroU32::new(32 * 1024).unwrap())
+    .allow_burst(NonZeroU32::new(2 * 1024).unwrap());
 /// The total size of the photos that are assembled at once. A larger photo is assembled alone.
 const ASSEMBLY_BUDGET_BYTE_COUNT: u32 = 16 * 1024 * 1024;
-/// Each assembly also takes a database connection, so at most four run at once.
-const MIN_ASSEMBLY_BYTE_COUNT: u32 = ASSEMBLY_BUDGET_BYTE_COUNT / 4;
 /// The app retries too, so a request need not wait for the default of 3 minutes.
 const RETRY_TIMEOUT: Duration = Duration::from_secs(10);
 /// `object_store` would read a file in pieces of 8 KiB, each on a blocking thread.
@@ -28,7 +30,7 @@ const FILE_BUFFER_BYTE_COUNT: usize = 256 * 1024;
 
 pub struct PhotoStore {
     objects: Box<dyn ObjectStore>,
-    staging_semaphore: Semaphore,
+    write_kib_limiter: Mutex<DefaultDirectRateLimiter>,
     assembly_semaphore: Semaphore,
 }
 
@@ -40,14 +42,19 @@ impl PhotoStore {
         };
         Ok(Self {
             objects: objects.context("MEDIA_URL is invalid")?,
-            staging_semaphore: Semaphore::new(MAX_CONCURRENT_STAGING_COUNT),
+            write_kib_limiter: Mutex::new(RateLimiter::direct(WRITE_KIB_QUOTA)),
             assembly_semaphore: Semaphore::new(ASSEMBLY_BUDGET_BYTE_COUNT as usize),
         })
     }
 
-    /// Keeps chunks from taking the database connections that live requests need.
-    pub(super) async fn acquire_staging_permit(&self) -> anyhow::Result<SemaphorePermit<'_>> {
-        Ok(self.staging_semaphore.acquire().await?)
+    /// Serves callers in the order of their arrival. Each part of `data` must fit the quota's burst.
+    pub(super) async fn wait_for_write_quota(&self, data: &PutPayload) -> anyhow::Result<()> {
+        let limiter = self.write_kib_limiter.lock().await;
+        for part in data {
+            let size_kib = u32::try_from(part.len().div_ceil(1024))?.try_into()?;
+            limiter.until_n_ready(size_kib).await?;
+        }
+        Ok(())
     }
 
     /// Bounds the memory that whole photos take.
@@ -55,14 +62,21 @@ impl PhotoStore {
         &self,
         byte_count: i32,
     ) -> anyhow::Result<SemaphorePermit<'_>> {
-        let permit_count =
-            u32::try_from(byte_count)?.clamp(MIN_ASSEMBLY_BYTE_COUNT, ASSEMBLY_BUDGET_BYTE_COUNT);
+        let permit_count = u32::try_from(byte_count)?.min(ASSEMBLY_BUDGET_BYTE_COUNT);
         Ok(self.assembly_semaphore.acquire_many(permit_count).await?)
     }
 
     pub async fn put_object(&self, object_id: Uuid, data: PutPayload) -> object_store::Result<()> {
         self.objects.put(&build_path(object_id), data).await?;
         Ok(())
+    }
+
+    pub async fn read_object(&self, object_id: Uuid) -> object_store::Result<Bytes> {
+        self.objects
+            .get(&build_path(object_id))
+            .await?
+            .bytes()
+            .await
     }
 
     /// Returns the object's size in bytes and a stream of its content.
@@ -111,7 +125,7 @@ fn open_directory(url: &Url) -> anyhow::Result<Box<dyn ObjectStore>> {
         .to_file_path()
         .map_err(|()| anyhow!("the path must be absolute"))?;
     std::fs::create_dir_all(&directory)?;
-    // The staged chunks are deleted after the write, so it must survive a power failure.
+    // A write is acknowledged to the app, so it must survive a power failure.
     Ok(Box::new(
         LocalFileSystem::new_with_prefix(directory)?.with_fsync(true),
     ))

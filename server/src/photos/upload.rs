@@ -2,19 +2,13 @@
 
 use anyhow::Context;
 use axum::{
-    body::Bytes,
     extract::State,
     http::{HeaderMap, StatusCode, header},
     response::IntoResponse,
 };
-use object_store::PutPayload;
 use uuid::Uuid;
 
-use super::{
-    cleanup,
-    handlers::BinaryData,
-    staging::{self, Upload},
-};
+use super::{assembly, handlers::BinaryData, staging};
 use crate::{
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult, ErrorCode},
@@ -25,9 +19,6 @@ use crate::{
 
 const MAX_CHUNK_BYTE_COUNT: usize = 1024 * 1024;
 const CHUNK_CONTENT_TYPE: &str = "application/offset+octet-stream";
-/// The start-of-image marker and the first byte of the next marker. The end of the file is not
-/// checked, because phone cameras append data after the end-of-image marker.
-const JPEG_SIGNATURE: [u8; 3] = [0xFF, 0xD8, 0xFF];
 
 /// Get the number of bytes received.
 ///
@@ -85,48 +76,14 @@ pub async fn append_photo_chunk(
     let is_accepted = if chunk.is_empty() {
         true
     } else if new_offset < upload.byte_count {
-        let _permit = state.photo_store.acquire_staging_permit().await?;
-        staging::stage_chunk(&state.pool, &upload, &chunk).await?
+        assembly::stage_chunk(&state, &upload, new_offset, chunk).await?
     } else {
-        store_photo(&state, &upload, chunk).await?
+        assembly::complete_upload(&state, &upload, chunk).await?
     };
     if !is_accepted {
         return Err(create_stale_offset_error());
     }
     Ok((StatusCode::NO_CONTENT, [(UPLOAD_OFFSET, new_offset)]))
-}
-
-/// Returns false when another request has advanced or deleted the upload meanwhile.
-async fn store_photo(state: &AppState, upload: &Upload, last_chunk: Bytes) -> ApiResult<bool> {
-    let _permit = state
-        .photo_store
-        .acquire_assembly_permit(upload.byte_count)
-        .await?;
-    let Some(chunks) = staging::fetch_chunks(&state.pool, upload).await? else {
-        return Ok(false);
-    };
-    let data: PutPayload = chunks.into_iter().chain([last_chunk]).collect();
-    if !data
-        .iter()
-        .flatten()
-        .take(JPEG_SIGNATURE.len())
-        .eq(&JPEG_SIGNATURE)
-    {
-        staging::discard_upload(&state.pool, upload).await?;
-        return Err(ApiError::new(
-            ErrorCode::InvalidPhoto,
-            "the file is not a JPEG",
-        ));
-    }
-
-    // Each attempt writes its own object, so a concurrent one cannot overwrite the accepted photo.
-    let object_id = staging::reserve_object_id(&state.pool).await?;
-    state.photo_store.put_object(object_id, data).await?;
-    let is_attached = staging::attach_object(&state.pool, upload, object_id).await?;
-    if !is_attached {
-        cleanup::try_delete_objects(state, &[object_id]).await;
-    }
-    Ok(is_attached)
 }
 
 fn validate_content_type(headers: &HeaderMap) -> ApiResult<()> {

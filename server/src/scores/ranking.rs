@@ -30,7 +30,6 @@ pub struct HighScoreEntry {
 }
 
 /// Selects the scores that compete. `None` matches every score.
-#[derive(Clone)]
 pub struct ScoreFilter {
     pub discipline: Discipline,
     pub sport: Option<Sport>,
@@ -103,7 +102,9 @@ pub async fn find_best_entry(
 ) -> sqlx::Result<Option<HighScoreEntry>> {
     let user_filter = ScoreFilter {
         user_ids: Some(vec![user_id]),
-        ..filter.clone()
+        // The caller is never excluded, and planning takes time per excluded ID.
+        excluded_user_ids: Vec::new(),
+        ..*filter
     };
     let Some(entry) = fetch_top_entries(connection, &user_filter, 1).await?.pop() else {
         return Ok(None);

@@ -33,10 +33,12 @@ pub async fn search_users(
     if text.is_empty() {
         return Ok(Json(Vec::new()));
     }
+    // As a subquery, the pattern is built once instead of once per row.
     let user_ids = sqlx::query_scalar!(
         r"SELECT id FROM users
-          WHERE normalized_name
-                  LIKE '%' || regexp_replace(normalize_name($2), '[%_\\]', '\\\&', 'g') || '%'
+          WHERE normalized_name LIKE (
+                  SELECT '%' || regexp_replace(normalize_name($2), '[%_\\]', '\\\&', 'g') || '%'
+              )
               AND id <> $1
               AND suspended_at IS NULL
               AND id NOT IN (SELECT user_id FROM hidden_users WHERE viewer_id = $1)

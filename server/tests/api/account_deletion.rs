@@ -78,8 +78,11 @@ async fn no_table_and_no_stored_object_refers_to_a_deleted_user(pool: PgPool) {
         find_tables_containing(&pool, &user.id.to_string()).await,
         [""; 0]
     );
-    // What remains belongs to the two other users.
-    assert_eq!(find_tables_containing(&pool, "").await, ["tokens", "users"]);
+    // What remains is the serial number of the withdrawn position, and the two other users.
+    assert_eq!(
+        find_tables_containing(&pool, "").await,
+        ["live_withdrawals", "tokens", "users"]
+    );
     assert_eq!(app.media.count_objects().await, 0);
 }
 

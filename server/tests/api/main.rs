@@ -10,6 +10,7 @@ mod follow_page;
 mod follows;
 mod http;
 mod live;
+mod migrations;
 mod moderation;
 mod openapi;
 mod password_reset;

@@ -40,6 +40,19 @@ impl BreakableStore {
 }
 
 #[sqlx::test]
+async fn chunk_is_not_acknowledged_until_the_store_has_it(pool: PgPool) {
+    let (store, app) = BreakableStore::create_with_app(pool);
+    let user = app.create_user("Mia").await;
+    let photo = PhotoUpload::open(&user).await;
+
+    store.start_outage();
+    let response = photo.send_chunk(0).await;
+
+    response.assert_error(503, "service_unavailable");
+    assert_eq!(photo.fetch_offset().await, 0);
+}
+
+#[sqlx::test]
 async fn last_chunk_is_not_acknowledged_until_the_store_has_the_photo(pool: PgPool) {
     let (store, app) = BreakableStore::create_with_app(pool);
     let user = app.create_user("Mia").await;

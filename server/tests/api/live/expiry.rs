@@ -55,3 +55,17 @@ async fn replaced_phone_stays_refused_during_a_session_of_several_days(pool: PgP
         .await
         .assert_error(409, "live_session_replaced");
 }
+
+#[sqlx::test]
+async fn deletes_a_withdrawal_after_2_minutes(pool: PgPool) {
+    let app = TestApp::new(pool);
+    LiveSession::start(&app.create_user("Mia").await)
+        .await
+        .end(0)
+        .await;
+
+    run_job_after(&app, "1 minute").await;
+    assert_ne!(app.count_rows("live_withdrawals").await, 0);
+    run_job_after(&app, "61 seconds").await;
+    assert_eq!(app.count_rows("live_withdrawals").await, 0);
+}

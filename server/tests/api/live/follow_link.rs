@@ -41,7 +41,7 @@ async fn rider_is_finished_for_24_hours_after_the_end(pool: PgPool) {
 async fn rider_who_ended_while_needing_help_is_not_shown_as_finished(pool: PgPool) {
     let (app, rider, link) = create_rider_with_link(pool).await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
 
     session.end(0).await;
 
@@ -52,7 +52,7 @@ async fn rider_who_ended_while_needing_help_is_not_shown_as_finished(pool: PgPoo
 async fn rider_needing_help_is_not_shown_as_finished_after_the_position_expires(pool: PgPool) {
     let (app, rider, link) = create_rider_with_link(pool).await;
     let session = LiveSession::start_with(&rider, json!({ "fixAgeS": 2 * 3600 })).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
     session.end(0).await;
 
     app.age_live_data("23 hours").await;
@@ -64,11 +64,11 @@ async fn rider_needing_help_is_not_shown_as_finished_after_the_position_expires(
 async fn rider_who_reports_ok_after_the_end_is_finished_from_then_on(pool: PgPool) {
     let (app, rider, link) = create_rider_with_link(pool).await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
     session.end(0).await;
     app.age_live_data("23 hours").await;
 
-    session.set_status("ok").await;
+    session.set_status("ok").await.assert_status(204);
     app.age_live_data("2 hours").await;
 
     assert_eq!(app.get(link).await.parse_json()["liveState"], "finished");

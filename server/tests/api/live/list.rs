@@ -47,6 +47,18 @@ async fn unknown_value_sorts_after_a_negative_one(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn speed_of_a_silent_rider_sorts_as_unknown(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let viewer = create_live_rider(&app, "Slow", json!({ "speedMs": 1 })).await;
+    create_live_rider(&app, "Silent", json!({ "speedMs": 20, "fixAgeS": 90 })).await;
+
+    assert_eq!(
+        viewer.list_rider_names("sort=speed").await,
+        ["Slow", "Silent"]
+    );
+}
+
+#[sqlx::test]
 async fn proximity_orders_by_distance_across_the_antimeridian(pool: PgPool) {
     let app = TestApp::new(pool);
     let viewer = create_live_rider(&app, "Far", json!({ "lat": -16.8, "lon": 179.0 })).await;

@@ -25,7 +25,8 @@ async fn new_session_starts_with_status_ok(pool: PgPool) {
     LiveSession::start(&rider)
         .await
         .set_status("needs_help")
-        .await;
+        .await
+        .assert_status(204);
 
     LiveSession::start(&rider).await;
 
@@ -52,7 +53,7 @@ async fn ok_during_live_keeps_the_position(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
 
     session.set_status("ok").await.assert_status(204);
 
@@ -66,7 +67,7 @@ async fn ok_during_live_keeps_the_position(pool: PgPool) {
 async fn kept_position_is_marked_as_ended(pool: PgPool) {
     let rider = TestApp::new(pool).create_user("Mia").await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_pickup").await;
+    session.set_status("needs_pickup").await.assert_status(204);
 
     session.end(0).await;
 
@@ -78,7 +79,7 @@ async fn ok_after_the_end_removes_position_and_track(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
     session.end(0).await;
 
     session.set_status("ok").await.assert_status(204);
@@ -92,7 +93,7 @@ async fn delayed_position_does_not_make_a_kept_position_public(pool: PgPool) {
     let app = TestApp::new(pool);
     let rider = app.create_user("Mia").await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
     session.end(1).await;
 
     session.publish(1).await.assert_status(204);
@@ -110,7 +111,7 @@ async fn resuming_after_the_end_keeps_the_status(pool: PgPool) {
     let rider = app.create_user("Mia").await;
     let link = rider.enable_follow_link().await;
     let session = LiveSession::start(&rider).await;
-    session.set_status("needs_help").await;
+    session.set_status("needs_help").await.assert_status(204);
     session.end(0).await;
 
     session.publish(1).await.assert_status(204);
@@ -131,7 +132,8 @@ async fn logout_while_needing_help_keeps_the_position_for_friends(pool: PgPool) 
     LiveSession::start(&rider)
         .await
         .set_status("needs_help")
-        .await;
+        .await
+        .assert_status(204);
 
     rider.post("/auth/logout").await.assert_status(204);
 

@@ -5,7 +5,7 @@ use gustline_server::live::MIN_REUSED_RIDER_COUNT;
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::util::{LiveSession, TestApp, TestUser};
+use crate::util::{LiveSession, PASSWORD, TestApp, TestUser};
 
 /// Contains the default position of `LiveSession` and no background rider.
 const AREA: &str = "bbox=7,46,8,47";
@@ -69,6 +69,55 @@ async fn friends_only_takes_effect_at_once(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn end_of_live_while_needing_help_takes_effect_at_once(pool: PgPool) {
+    let (viewer, rider) = create_viewer_and_rider(pool).await;
+    let session = start_listed_session(&viewer, &rider).await;
+    session.set_status("needs_help").await.assert_status(204);
+
+    session.end(0).await;
+
+    assert_area_is_empty(&viewer).await;
+}
+
+#[sqlx::test]
+async fn suspension_takes_effect_at_once(pool: PgPool) {
+    let (viewer, rider) = create_viewer_and_rider(pool.clone()).await;
+    start_listed_session(&viewer, &rider).await;
+
+    TestApp::new(pool).suspend_user(&rider).await;
+
+    assert_area_is_empty(&viewer).await;
+}
+
+#[sqlx::test]
+async fn account_deletion_takes_effect_at_once(pool: PgPool) {
+    let (viewer, rider) = create_viewer_and_rider(pool).await;
+    start_listed_session(&viewer, &rider).await;
+
+    let request = rider.delete("/me").json(json!({ "password": PASSWORD }));
+    request.await.assert_status(204);
+
+    assert_area_is_empty(&viewer).await;
+}
+
+#[sqlx::test]
+async fn withdrawal_in_progress_during_the_load_takes_effect_at_its_commit(pool: PgPool) {
+    let (viewer, rider) = create_viewer_and_rider(pool.clone()).await;
+    LiveSession::start(&rider).await;
+    let mut transaction = pool.begin().await.unwrap();
+    sqlx::query("DELETE FROM live_positions WHERE user_id = $1")
+        .bind(rider.id)
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
+    assert_eq!(viewer.list_rider_names(AREA).await, ["Rider"]);
+
+    transaction.commit().await.unwrap();
+
+    assert_area_is_empty(&viewer).await;
+}
+
+#[sqlx::test]
 async fn block_takes_effect_at_once(pool: PgPool) {
     let (viewer, rider) = create_viewer_and_rider(pool).await;
     start_listed_session(&viewer, &rider).await;
@@ -79,8 +128,9 @@ async fn block_takes_effect_at_once(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn listed_rider_has_the_latest_position(pool: PgPool) {
+async fn followed_rider_has_the_latest_position(pool: PgPool) {
     let (viewer, rider) = create_viewer_and_rider(pool).await;
+    viewer.follow(&rider).await;
     let session = start_listed_session(&viewer, &rider).await;
 
     session.publish_with(1, json!({ "lat": 46.75 })).await;

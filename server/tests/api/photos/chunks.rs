@@ -12,21 +12,21 @@ async fn open_upload(pool: PgPool) -> (TestApp, PhotoUpload) {
 /// either is written. Returns the upload whose chunk was accepted.
 async fn race_chunks(pool: &PgPool, photo: PhotoUpload, offset: usize) -> PhotoUpload {
     photo.send_until(offset).await;
-    let mut rival = photo.clone();
-    rival.data[photo.data.len().min(offset + CHUNK_BYTE_COUNT) - 1] ^= 0xFF;
+    let mut competing_upload = photo.clone();
+    competing_upload.data[photo.data.len().min(offset + CHUNK_BYTE_COUNT) - 1] ^= 0xFF;
     let lock = DatabaseLock::acquire(pool, "SELECT FROM photos FOR UPDATE").await;
-    let requests =
-        [&photo, &rival].map(|upload| tokio::spawn(upload.send_chunk(offset).into_future()));
+    let requests = [&photo, &competing_upload]
+        .map(|upload| tokio::spawn(upload.send_chunk(offset).into_future()));
     lock.wait_for_blocked_statements(2).await;
     lock.release().await;
 
-    let [request, rival_request] = requests;
+    let [request, competing_request] = requests;
     match (
         request.await.unwrap().status.as_u16(),
-        rival_request.await.unwrap().status.as_u16(),
+        competing_request.await.unwrap().status.as_u16(),
     ) {
         (204, 409) => photo,
-        (409, 204) => rival,
+        (409, 204) => competing_upload,
         statuses => panic!("expected one 204 and one 409, got {statuses:?}"),
     }
 }
@@ -46,7 +46,7 @@ async fn acceptance_check_6_resumes_from_the_offset_of_the_server(pool: PgPool) 
 }
 
 #[sqlx::test]
-async fn last_chunk_moves_the_photo_from_the_database_to_the_store(pool: PgPool) {
+async fn last_chunk_replaces_the_staged_chunks_with_one_object(pool: PgPool) {
     let (app, photo) = open_upload(pool).await;
     photo.send_until(photo.get_last_chunk_offset()).await;
 
@@ -93,7 +93,7 @@ async fn concurrent_chunks_at_one_offset_are_stored_once(pool: PgPool) {
 
     let accepted_photo = race_chunks(&pool, photo, 0).await;
 
-    assert_eq!(app.count_rows("photo_chunks").await, 1);
+    assert_eq!(app.media.count_objects().await, 1);
     accepted_photo.resume().await;
     accepted_photo.assert_download_is_identical().await;
 }
@@ -130,6 +130,35 @@ async fn discards_a_complete_file_that_is_not_a_jpeg(pool: PgPool) {
     response.assert_error(422, "invalid_photo");
     photo.request_offset().await.assert_status(404);
     assert_eq!(app.count_rows("photo_chunks").await, 0);
+    assert_eq!(app.media.count_objects().await, 0);
+}
+
+#[sqlx::test]
+async fn discards_an_upload_whose_chunk_is_missing_from_the_store(pool: PgPool) {
+    let (_app, photo) = open_upload(pool.clone()).await;
+    photo.send_until(photo.get_last_chunk_offset()).await;
+    sqlx::query("UPDATE photo_chunks SET object_id = gen_random_uuid() WHERE byte_offset = 0")
+        .execute(&pool)
+        .await
+        .unwrap();
+
+    let response = photo.send_chunk(photo.get_last_chunk_offset()).await;
+
+    response.assert_error(409, "stale_offset");
+    photo.request_offset().await.assert_status(404);
+}
+
+#[sqlx::test]
+async fn deleting_an_incomplete_photo_deletes_its_chunks(pool: PgPool) {
+    let (app, photo) = open_upload(pool).await;
+    photo.send_until(2 * CHUNK_BYTE_COUNT).await;
+
+    photo
+        .client
+        .delete(photo.get_path())
+        .await
+        .assert_status(204);
+
     assert_eq!(app.media.count_objects().await, 0);
 }
 

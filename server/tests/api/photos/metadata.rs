@@ -138,7 +138,7 @@ async fn another_user_cannot_delete_the_photo(pool: PgPool) {
     let (owner, stranger) = (app.create_user("Mia").await, app.create_user("Tom").await);
     let photo = PhotoUpload::complete(&owner).await;
 
-    stranger.delete(photo.get_path()).await;
+    stranger.delete(photo.get_path()).await.assert_status(204);
 
     photo.assert_download_is_identical().await;
 }

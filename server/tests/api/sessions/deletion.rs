@@ -114,9 +114,9 @@ async fn deletion_removes_an_upload_that_is_being_written(pool: PgPool) {
 async fn deletion_removes_a_photo_that_is_being_stored(pool: PgPool) {
     let app = TestApp::new(pool.clone());
     let user = app.create_user("Mia").await;
-    let photo = PhotoUpload::open(&user).await;
-    photo.send_until(photo.get_last_chunk_offset()).await;
-    // Stops the last chunk after it has read the staged ones and before it writes the object.
+    let session = SessionBuilder::default().upload(&user).await;
+    let photo = PhotoUpload::open_in_session(&user, session, CHUNK_BYTE_COUNT).await;
+    // Stops the only chunk before it writes the object.
     let lock = DatabaseLock::acquire(&pool, "LOCK orphaned_objects").await;
     let last_chunk = tokio::spawn(
         photo

@@ -109,7 +109,8 @@ impl TestApp {
     /// Moves all live data into the past by `interval`, in PostgreSQL's syntax.
     pub async fn age_live_data(&self, interval: &str) {
         sqlx::query(
-            "WITH positions AS (UPDATE live_positions SET updated_at = updated_at - $1::interval)
+            "WITH positions AS (UPDATE live_positions SET updated_at = updated_at - $1::interval),
+                 withdrawals AS (UPDATE live_withdrawals SET created_at = created_at - $1::interval)
              UPDATE live_sessions
              SET updated_at = updated_at - $1::interval, ended_at = ended_at - $1::interval",
         )
