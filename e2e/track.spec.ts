@@ -94,9 +94,8 @@ test('the status panel opens and closes by a swipe', async ({ launchApp }) => {
   const { page } = await launchApp({ account: 'guest' });
   const handle = page.getByRole('button', { name: 'Status panel' });
   async function swipePanel(distanceY: number) {
-    const speedTile = page.getByLabel(/^Speed:/);
-    await speedTile.hover();
-    const { x, y, width, height } = await speedTile.boundingBox();
+    await handle.hover();
+    const { x, y, width, height } = await handle.boundingBox();
     await page.mouse.down();
     await page.mouse.move(x + width / 2, y + height / 2 + distanceY, { steps: 30 });
     await page.mouse.up();
