@@ -6,6 +6,7 @@ use axum::{
     response::{IntoResponse, Response},
 };
 use serde::Serialize;
+use tokio::task::JoinError;
 use utoipa::ToSchema;
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -133,6 +134,12 @@ impl ApiError {
 
     pub fn database_unavailable() -> Self {
         Self::new(ErrorCode::ServiceUnavailable, "the database is unavailable")
+    }
+}
+
+impl From<JoinError> for ApiError {
+    fn from(error: JoinError) -> Self {
+        Self::Internal(error.into())
     }
 }
 

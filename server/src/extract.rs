@@ -4,36 +4,55 @@ use std::error::Error;
 
 use axum::{
     body::Bytes,
-    extract::{DefaultBodyLimit, FromRequest, FromRequestParts, Request, rejection::PathRejection},
-    http::{StatusCode, request::Parts},
+    extract::{
+        DefaultBodyLimit, FromRequest, FromRequestParts, Request,
+        rejection::{JsonRejection, PathRejection},
+    },
+    http::{HeaderMap, StatusCode, header, request::Parts},
 };
 use serde::de::DeserializeOwned;
+use tokio::task::spawn_blocking;
 
 use crate::error::{ApiError, ErrorCode};
 
-pub const DEFAULT_MAX_BODY_BYTE_COUNT: usize = 16 * 1024;
+const MAX_JSON_BYTE_COUNT: usize = 16 * 1024;
 
-/// A JSON request body of at most `MAX_BYTE_COUNT` bytes.
-pub struct JsonBody<T, const MAX_BYTE_COUNT: usize = DEFAULT_MAX_BODY_BYTE_COUNT>(pub T);
+/// A JSON request body of at most 16 KiB.
+pub struct JsonBody<T>(pub T);
 
-impl<T: DeserializeOwned, S: Send + Sync, const MAX_BYTE_COUNT: usize> FromRequest<S>
-    for JsonBody<T, MAX_BYTE_COUNT>
-{
+impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for JsonBody<T> {
     type Rejection = ApiError;
 
     async fn from_request(mut request: Request, state: &S) -> Result<Self, ApiError> {
-        DefaultBodyLimit::max(MAX_BYTE_COUNT).apply(&mut request);
-        match axum::Json::from_request(request, state).await {
-            Ok(axum::Json(value)) => Ok(Self(value)),
-            Err(rejection) if rejection.status() == StatusCode::UNPROCESSABLE_ENTITY => {
-                Err(map_deserialization_error::<serde_json::Error>(&rejection))
-            }
-            Err(rejection) => Err(map_body_rejection(
-                rejection.status(),
-                rejection.body_text(),
-                MAX_BYTE_COUNT,
-            )),
+        DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT).apply(&mut request);
+        axum::Json::from_request(request, state)
+            .await
+            .map(|json| Self(json.0))
+            .map_err(|rejection| map_json_rejection(&rejection, MAX_JSON_BYTE_COUNT))
+    }
+}
+
+/// A JSON request body of at most `MAX_BYTE_COUNT` bytes. It is parsed on a blocking thread,
+/// because megabytes would stall the other requests of the worker.
+pub struct LargeJsonBody<T, const MAX_BYTE_COUNT: usize>(pub T);
+
+impl<T, S, const MAX_BYTE_COUNT: usize> FromRequest<S> for LargeJsonBody<T, MAX_BYTE_COUNT>
+where
+    T: DeserializeOwned + Send + 'static,
+    S: Send + Sync,
+{
+    type Rejection = ApiError;
+
+    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
+        if !has_json_content_type(request.headers()) {
+            let message = "Content-Type must be application/json";
+            return Err(ApiError::new(ErrorCode::UnsupportedMediaType, message));
         }
+        let BinaryBody(bytes) = BinaryBody::<MAX_BYTE_COUNT>::from_request(request, state).await?;
+        spawn_blocking(move || axum::Json::from_bytes(&bytes))
+            .await?
+            .map(|json| Self(json.0))
+            .map_err(|rejection| map_json_rejection(&rejection, MAX_BYTE_COUNT))
     }
 }
 
@@ -75,6 +94,22 @@ pub struct Path<T>(pub T);
 impl From<PathRejection> for ApiError {
     fn from(rejection: PathRejection) -> Self {
         Self::new(ErrorCode::NotFound, rejection.body_text())
+    }
+}
+
+fn has_json_content_type(headers: &HeaderMap) -> bool {
+    headers
+        .get(header::CONTENT_TYPE)
+        .and_then(|value| value.to_str().ok()?.split(';').next())
+        .is_some_and(|media_type| media_type.trim().eq_ignore_ascii_case("application/json"))
+}
+
+fn map_json_rejection(rejection: &JsonRejection, max_byte_count: usize) -> ApiError {
+    match rejection.status() {
+        StatusCode::UNPROCESSABLE_ENTITY => {
+            map_deserialization_error::<serde_json::Error>(rejection)
+        }
+        status => map_body_rejection(status, rejection.body_text(), max_byte_count),
     }
 }
 

@@ -1,5 +1,12 @@
-use axum::{Json, extract::State, http::StatusCode};
+use axum::{
+    Json,
+    extract::State,
+    http::StatusCode,
+    response::{IntoResponse, Response},
+};
 use serde::{Deserialize, Serialize};
+use sqlx::PgPool;
+use tokio::task::spawn_blocking;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -91,19 +98,23 @@ pub async fn get_session(
     State(state): State<AppState>,
     user: AuthenticatedUser,
     Path(id): Path<Uuid>,
-) -> ApiResult<Json<SessionDetail>> {
-    let mut connection = state.pool.acquire().await?;
-    let Some(session) = queries::find_session(&mut *connection, user.id, id).await? else {
-        queries::reject_deleted_id(&mut *connection, user.id, id).await?;
+) -> ApiResult<Response> {
+    let detail = fetch_session_detail(&state.pool, user.id, id).await?;
+    // Serializing a long track would stall the other requests of the worker.
+    Ok(spawn_blocking(move || Json(detail).into_response()).await?)
+}
+
+async fn fetch_session_detail(pool: &PgPool, user_id: Uuid, id: Uuid) -> ApiResult<SessionDetail> {
+    let mut connection = pool.acquire().await?;
+    let Some(session) = queries::find_session(&mut *connection, user_id, id).await? else {
+        queries::reject_deleted_id(&mut *connection, user_id, id).await?;
         return Err(ApiError::not_found("session"));
     };
-    let points = tracks::fetch_track(&mut *connection, user.id, id).await?;
-    let photos = photos::fetch_photos(&mut *connection, user.id, id).await?;
-    Ok(Json(SessionDetail {
+    Ok(SessionDetail {
         session,
-        points,
-        photos,
-    }))
+        points: tracks::fetch_track(&mut *connection, user_id, id).await?,
+        photos: photos::fetch_photos(&mut *connection, user_id, id).await?,
+    })
 }
 
 /// An absent field keeps its value.
@@ -138,7 +149,8 @@ pub async fn update_session(
     if let Some(sport) = new_sport {
         let points = tracks::fetch_track(&mut *transaction, user.id, id).await?;
         session.summary.sport = sport;
-        session.summary.statistics = compute_statistics(sport, &points);
+        session.summary.statistics =
+            spawn_blocking(move || compute_statistics(sport, &points)).await?;
     }
     queries::save_session(&mut *transaction, user.id, &session).await?;
     if new_sport.is_some() {

@@ -1,6 +1,7 @@
 use axum::{Json, extract::State, http::StatusCode};
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
+use tokio::task::spawn_blocking;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -13,7 +14,7 @@ use super::{
 use crate::{
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult, ErrorCode},
-    extract::JsonBody,
+    extract::LargeJsonBody,
     scores,
     sport::Sport,
     state::AppState,
@@ -55,24 +56,26 @@ pub struct CreateSessionRequest {
 pub async fn create_session(
     State(state): State<AppState>,
     user: AuthenticatedUser,
-    JsonBody(request): JsonBody<CreateSessionRequest, MAX_BODY_BYTE_COUNT>,
+    LargeJsonBody(request): LargeJsonBody<CreateSessionRequest, MAX_BODY_BYTE_COUNT>,
 ) -> ApiResult<(StatusCode, Json<Session>)> {
-    let points = validate_track(&request)?;
-    let session = build_session(&request, &points)?;
+    let id = request.id;
+    let (session, points) = spawn_blocking(move || build_session(&request)).await??;
 
     let mut transaction = users::begin_with_caller_lock(&state.pool, user.id).await?;
-    queries::reject_deleted_id(&mut *transaction, user.id, request.id).await?;
-    if let Some(stored) = queries::find_session(&mut *transaction, user.id, request.id).await? {
+    queries::reject_deleted_id(&mut *transaction, user.id, id).await?;
+    if let Some(stored) = queries::find_session(&mut *transaction, user.id, id).await? {
         return Ok((StatusCode::OK, Json(stored)));
     }
     queries::save_session(&mut *transaction, user.id, &session).await?;
-    tracks::insert_track(&mut *transaction, user.id, request.id, &points).await?;
-    scores::replace_session_scores(&mut transaction, user.id, request.id).await?;
+    tracks::insert_track(&mut *transaction, user.id, id, &points).await?;
+    scores::replace_session_scores(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
     Ok((StatusCode::CREATED, Json(session)))
 }
 
-fn build_session(request: &CreateSessionRequest, points: &[TrackPoint]) -> ApiResult<Session> {
+/// Returns the session and the points to store.
+fn build_session(request: &CreateSessionRequest) -> ApiResult<(Session, Vec<TrackPoint>)> {
+    let points = validate_track(request)?;
     let summary = SessionSummary {
         id: request.id,
         sport: request.sport,
@@ -80,14 +83,15 @@ fn build_session(request: &CreateSessionRequest, points: &[TrackPoint]) -> ApiRe
         started_at: request.started_at,
         ended_at: request.ended_at,
         duration_s: (request.ended_at - request.started_at).num_seconds(),
-        statistics: compute_statistics(request.sport, points),
+        statistics: compute_statistics(request.sport, &points),
     };
-    Ok(Session {
+    let session = Session {
         summary,
         live: request.live,
-        thumbnail_polyline: encode_thumbnail(points)?,
+        thumbnail_polyline: encode_thumbnail(&points)?,
         photo_count: 0,
-    })
+    };
+    Ok((session, points))
 }
 
 /// Returns the points that the statistics rules keep.

@@ -196,6 +196,27 @@ async fn accepts_at_most_50_000_points(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn names_the_field_of_an_invalid_point(pool: PgPool) {
+    let response = upload_edited_session(pool, |body| body["points"][2]["lat"] = json!("north"));
+
+    response.await.assert_invalid_field("points[2].lat");
+}
+
+#[sqlx::test]
+async fn accepts_only_the_json_content_type(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Mia").await;
+
+    for (content_type, expected_status) in [
+        ("text/plain", 415),
+        ("Application/JSON; charset=utf-8", 201),
+    ] {
+        let request = user.post("/sessions").header("content-type", content_type);
+        let body = SessionBuilder::default().build_body().to_string();
+        request.body(body).await.assert_status(expected_status);
+    }
+}
+
+#[sqlx::test]
 async fn refuses_a_body_over_10_mib(pool: PgPool) {
     let response = upload_edited_session(pool, |body| body["title"] = json!(" ".repeat(10 << 20)));
 
