@@ -17,7 +17,7 @@ pub struct Config {
     pub jwt_secret: String,
     pub media_url: Url,
     pub bind_address: SocketAddr,
-    pub public_url: Url,
+    public_url: Option<Url>,
     pub auth_rate_limit_per_minute: NonZeroU32,
     pub user_rate_limit_per_minute: NonZeroU32,
     pub trusted_proxy_count: usize,
@@ -44,8 +44,6 @@ impl Config {
 
     pub fn from_lookup(lookup: impl Fn(&str) -> Option<String>) -> Result<Self, ConfigError> {
         let variables = Variables(&lookup);
-        let bind_address = variables.read_or("BIND_ADDRESS", DEFAULT_BIND_ADDRESS, str::parse)?;
-        let default_public_url = format!("http://{bind_address}");
         let smtp_url = variables.read("SMTP_URL", |text| parse_url(text, &["smtp", "smtps"]))?;
         let mail_from = variables.read("MAIL_FROM", str::parse)?;
         if smtp_url.is_some() && mail_from.is_none() {
@@ -55,8 +53,8 @@ impl Config {
             database: variables.require("DATABASE_URL", parse_database_url)?,
             jwt_secret: variables.require("JWT_SECRET", parse_jwt_secret)?,
             media_url: variables.require("MEDIA_URL", |text| parse_url(text, &["file", "s3"]))?,
-            bind_address,
-            public_url: variables.read_or("PUBLIC_URL", &default_public_url, parse_http_url)?,
+            bind_address: variables.read_or("BIND_ADDRESS", DEFAULT_BIND_ADDRESS, str::parse)?,
+            public_url: variables.read("PUBLIC_URL", parse_http_url)?,
             auth_rate_limit_per_minute: variables.read_or(
                 "AUTH_RATE_LIMIT_PER_MINUTE",
                 "20",
@@ -76,6 +74,14 @@ impl Config {
             google_maps_web_api_key: variables.read("GOOGLE_MAPS_WEB_API_KEY", str::parse)?,
             web_directory: variables.read("WEB_DIRECTORY", str::parse)?,
         })
+    }
+
+    /// The base of the follow links, without a trailing slash.
+    pub fn get_public_url(&self) -> String {
+        match &self.public_url {
+            Some(url) => url.as_str().trim_end_matches('/').to_owned(),
+            None => format!("http://{}", self.bind_address),
+        }
     }
 }
 

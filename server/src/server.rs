@@ -12,12 +12,14 @@ use tokio::{
 use crate::{config::Config, database, jobs, router, state::AppState};
 
 /// Serves until SIGINT or SIGTERM, then completes the requests in flight.
-pub async fn serve(config: Config) -> anyhow::Result<()> {
+pub async fn serve(mut config: Config) -> anyhow::Result<()> {
     let shutdown_signal = listen_for_shutdown()?;
     let pool = database::connect_and_migrate(config.database.clone()).await?;
     let listener = TcpListener::bind(config.bind_address)
         .await
         .with_context(|| format!("cannot listen on BIND_ADDRESS {}", config.bind_address))?;
+    // With port 0 the system has chosen the port, which the default of `PUBLIC_URL` needs.
+    config.bind_address = listener.local_addr()?;
     let state = AppState::new(config, pool.clone())?;
     let mut scheduler = jobs::start_scheduler(&state).await?;
 

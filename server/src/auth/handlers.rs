@@ -174,7 +174,7 @@ async fn build_auth_response(
 ) -> ApiResult<AuthResponse> {
     Ok(AuthResponse {
         token: state.token_codec.encode_token(claims)?,
-        user: users::fetch_user(connection, &state.config.public_url, claims.user_id).await?,
+        user: users::fetch_user(connection, &state.config, claims.user_id).await?,
     })
 }
 

@@ -2,12 +2,12 @@ use axum::{Json, extract::State};
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::PgExecutor;
-use url::Url;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
     auth::AuthenticatedUser,
+    config::Config,
     error::{ApiError, ApiResult},
     extract::JsonBody,
     state::AppState,
@@ -63,7 +63,7 @@ pub struct User {
 /// Fetches the caller's account. Fails with 401 if it was deleted during the request.
 pub async fn fetch_user(
     executor: impl PgExecutor<'_>,
-    public_url: &Url,
+    config: &Config,
     user_id: Uuid,
 ) -> ApiResult<User> {
     sqlx::query_as!(
@@ -75,7 +75,7 @@ pub async fn fetch_user(
            FROM users
            WHERE id = $1"#,
         user_id,
-        public_url.as_str().trim_end_matches('/'),
+        config.get_public_url(),
     )
     .fetch_optional(executor)
     .await?
@@ -89,9 +89,7 @@ pub async fn get_me(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<User>> {
-    Ok(Json(
-        fetch_user(&state.pool, &state.config.public_url, user.id).await?,
-    ))
+    Ok(Json(fetch_user(&state.pool, &state.config, user.id).await?))
 }
 
 /// An absent field keeps its value.

@@ -29,6 +29,23 @@ fn missing_variable_stops_the_server_with_its_name() {
 }
 
 #[sqlx::test]
+async fn follow_url_has_the_port_that_the_system_chose(pool: PgPool) {
+    let server = start_server(&pool, &[("BIND_ADDRESS", "127.0.0.1:0")]).await;
+    let rider = TestApp::new(pool)
+        .create_user("Mia")
+        .await
+        .connect_to(&[&server]);
+
+    let account = rider.update_settings(json!({ "publicFollow": true })).await;
+
+    let follow_url = account["followUrl"].as_str().unwrap();
+    assert!(
+        follow_url.starts_with(&format!("{}/follow/", server.url)),
+        "{follow_url}"
+    );
+}
+
+#[sqlx::test]
 async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
     let server = start_server(&pool, &[("RUST_LOG", "debug")]).await;
     let rider = TestApp::new(pool).create_user("Mia").await;
