@@ -57,7 +57,7 @@ export function PhotoViewer({ sessionId, initialPhotoId }: PhotoViewerProps) {
         <StateView
           icon="images-outline"
           title="No photos"
-          message="Photos that you take while recording appear here."
+          message="Photos taken while recording appear here."
         >
           <Button
             label="Back to the session"
