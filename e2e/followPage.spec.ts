@@ -1,5 +1,6 @@
 import { formatDecimalCoordinate } from '@/utils/coordinateFormat';
 
+import { SimulatedRider } from '../dev/seed/simulatedRider';
 import { expect, test } from './support/fixtures';
 import { openFollowPage } from './support/followPage';
 
@@ -19,6 +20,30 @@ test('a visitor sees the rider move until the link is switched off', async ({
   await rider.user.updateSettings({ publicFollow: false });
   await expect(page.getByText('This link is not valid')).toBeVisible();
   await expect(position).toBeHidden();
+});
+
+test('one open page follows a day from before the start to the pickup', async ({
+  createUser,
+  openPage,
+}) => {
+  const user = await createUser('Mara');
+  const page = await openFollowPage(openPage, user);
+  await expect(page.getByText('Mara is not live')).toBeVisible();
+
+  const rider = await SimulatedRider.goLive(user, { ageS: 90 });
+  await expect(page.getByText(/^No signal since \d/)).toBeVisible();
+
+  await rider.publishNextFix();
+  await expect(page.getByText(/^Live · /)).toBeVisible();
+
+  await rider.setStatus('needs_pickup');
+  await rider.endLive();
+  await expect(page.getByText('Mara needs a pickup')).toBeVisible();
+  await expect(page.getByText('Live tracking has stopped')).toBeVisible();
+  await expect(getMetric(page, 'Speed')).toHaveText('– km/h');
+
+  await rider.setStatus('ok');
+  await expect(page.getByText('Mara has finished')).toBeVisible();
 });
 
 test('shows markup in a display name as text', async ({ createLiveRider, openPage }) => {

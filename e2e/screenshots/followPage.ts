@@ -47,10 +47,26 @@ defineScene('follow-not-live', async ({ createUser, openPage }) => {
   return page;
 });
 
-defineScene('follow-finished', async ({ createLiveRider, openPage }) => {
-  const rider = await createLiveRider('Mara Lindqvist');
+defineScene('follow-error', async ({ createUser, openPage, captureState }) => {
+  const { followUrl } = await (await createUser('Mara')).updateSettings({ publicFollow: true });
+  const page = await openPage();
+  await page.route('**/public/live/**', () => undefined);
+  await page.goto(followUrl);
+  await captureState(page, 'follow-loading');
+
+  await expect(page.getByText('Your connection is lost')).toBeVisible();
+  return page;
+});
+
+defineScene('follow-finished', async ({ createLiveRider, openPage, captureState }) => {
+  const rider = await createLiveRider('Mara Lindqvist', WITH_TRACK);
+  await rider.setStatus('needs_pickup');
   await rider.endLive();
   const page = await openFollowPage(openPage, rider.user);
+  await expect(page.getByText('Live tracking has stopped')).toBeVisible();
+  await captureState(page, 'follow-stopped');
+
+  await rider.setStatus('ok');
   await expect(page.getByText('has finished')).toBeVisible();
   return page;
 });

@@ -1,4 +1,5 @@
-import { getAssistanceStatus, type Rider } from '@/lib/riders/rider';
+import { computeAgeS, getAssistanceStatus, isOffline, type Rider } from '@/lib/riders/rider';
+import { formatAge } from '@/utils/duration';
 
 import type { Tone } from './dom';
 import type { FollowState } from './followState';
@@ -60,6 +61,20 @@ export function selectMessage({ connection, reply }: FollowState): Notice & { ic
   };
 }
 
+/** The badge beside the rider's name. */
+export function selectLiveBadge(
+  { connection, reply }: FollowState,
+  rider: Rider,
+  nowMs: number,
+): { tone: Tone; label: string } {
+  if (connection === 'lost') return { tone: 'neutral', label: 'Not updating' };
+  if (rider.isEnded) return { tone: 'warning', label: 'Stopped' };
+  if (reply?.liveState !== 'live') return { tone: 'warning', label: 'No signal' };
+  // A hidden tab does not poll, so on its return `reply` can be hours old.
+  if (isOffline(rider, nowMs)) return { tone: 'neutral', label: 'Updating…' };
+  return { tone: 'accent', label: `Live · ${formatAge(computeAgeS(rider, nowMs))}` };
+}
+
 /** Why the position may be out of date. Without a connection, the rider's signal is unknown. */
 export function selectSignalNotice(
   { connection, reply }: FollowState,
@@ -73,6 +88,13 @@ export function selectSignalNotice(
     };
   }
   if (reply?.liveState === 'live') return null;
+  if (rider.isEnded) {
+    return {
+      tone: 'warning',
+      title: 'Live tracking has stopped',
+      text: `This is the last known position, from ${fixTime}. They may have moved since.`,
+    };
+  }
   return {
     tone: 'warning',
     title: `No signal since ${fixTime}`,

@@ -13,6 +13,7 @@ import {
   formatClockTime,
   type Notice,
   selectAssistanceNotice,
+  selectLiveBadge,
   selectMessage,
   selectSignalNotice,
 } from './notices';
@@ -45,15 +46,15 @@ function renderRider(state: FollowState, rider: Rider, preferences: UnitPreferen
   const nowMs = Date.now();
   const age = formatAge(computeAgeS(rider, nowMs));
   const signalNotice = selectSignalNotice(state, rider);
-  const staleLabel = state.connection === 'lost' ? 'Not updating' : 'No signal';
+  const badge = selectLiveBadge(state, rider, nowMs);
   const startTime = formatClockTime(Date.parse(rider.startedAt));
   const accuracy = joinMeasurement(formatMeasurement('altitude', rider.accuracyM, preferences));
 
   setText('initials', getInitials(rider.displayName));
   setText('name', rider.displayName);
   setText('session', `${SPORTS[rider.sport].label} · since ${startTime}`);
-  setText('state', signalNotice ? staleLabel : `Live · ${age}`);
-  getElement('state').dataset.tone = signalNotice?.tone ?? 'accent';
+  setText('state', badge.label);
+  getElement('state').dataset.tone = badge.tone;
   renderNotice('assistance', selectAssistanceNotice(rider));
   renderNotice('notice', signalNotice);
   renderMetrics(omitStaleValues(rider, nowMs), preferences);

@@ -7,7 +7,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useOpenRider } from '@/hooks/useOpenRider';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { isSilent, type Rider } from '@/lib/riders/rider';
+import { isOffline, type Rider } from '@/lib/riders/rider';
 import { formatDistanceAway, formatLastSeen, joinDetails } from '@/lib/riders/riderText';
 import type { Coordinate } from '@/utils/geodesy';
 
@@ -36,7 +36,7 @@ export function AssistanceAlerts({ riders, ownPosition }: AssistanceAlertsProps)
           rider={rider}
           detail={joinDetails([
             formatDistanceAway(ownPosition, rider, preferences),
-            isSilent(rider, nowMs) ? formatLastSeen(rider, nowMs) : 'Live now',
+            isOffline(rider, nowMs) ? formatLastSeen(rider, nowMs) : 'Live now',
           ])}
           onPress={() => openRider(rider)}
         />

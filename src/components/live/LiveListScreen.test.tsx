@@ -99,7 +99,7 @@ it('marks the row of the viewer', async () => {
   expect(await findButton(/^You, /)).toBeOnTheScreen();
 });
 
-it('shows the age of a silent rider and no speed', async () => {
+it('shows the age of an offline rider and no speed', async () => {
   scenario.addRider('Mia', { northM: 420, fixAgeS: 250 });
 
   await scenario.launch(PATH);

@@ -23,7 +23,7 @@ import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useRecentOwnFix } from '@/hooks/useRecentOwnFix';
 import { useRiderList } from '@/hooks/useRiderList';
 import { formatOrigin } from '@/lib/riders/liveQuery';
-import { isSilent } from '@/lib/riders/rider';
+import { isOffline } from '@/lib/riders/rider';
 import { LIVE_SORTS, orderRiders } from '@/lib/riders/riderOrder';
 import type { RiderList } from '@/store/ridersApi';
 import { formatCount } from '@/utils/text';
@@ -56,10 +56,10 @@ function describeCount({ riders, totalCount }: RiderList, nowMs: number): string
   if (totalCount > riders.length) {
     return `Top ${riders.length} of ${formatNumber(totalCount)} riders`;
   }
-  const silentCount = riders.filter((rider) => isSilent(rider, nowMs)).length;
-  const liveCount = riders.length - silentCount;
-  return silentCount > 0
-    ? `${liveCount} live · ${silentCount} offline`
+  const offlineCount = riders.filter((rider) => isOffline(rider, nowMs)).length;
+  const liveCount = riders.length - offlineCount;
+  return offlineCount > 0
+    ? `${liveCount} live · ${offlineCount} offline`
     : `${formatCount(liveCount, 'rider')} live`;
 }
 

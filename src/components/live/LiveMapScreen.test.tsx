@@ -46,7 +46,7 @@ describe('markers', () => {
     expect(await findButton('Mia, 72 km/h')).toBeOnTheScreen();
   });
 
-  it('show the age of a silent rider in place of the speed', async () => {
+  it('show the age of an offline rider in place of the speed', async () => {
     await launchWithMia({ fixAgeS: 250 });
 
     expect(screen.getByRole('button', { name: 'Mia, 4 min ago' })).toBeOnTheScreen();

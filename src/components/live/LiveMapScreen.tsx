@@ -16,7 +16,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useRecentOwnFix } from '@/hooks/useRecentOwnFix';
 import { findNearestRider, frameNeighbourhood } from '@/lib/riders/mapFraming';
-import { dedupeRiders, isSilent } from '@/lib/riders/rider';
+import { dedupeRiders, isOffline } from '@/lib/riders/rider';
 import type { RiderList } from '@/store/ridersApi';
 import { formatNumber } from '@/utils/units';
 
@@ -43,7 +43,7 @@ export function LiveMapScreen() {
 
 function CountPill({ list, nowMs }: { list: RiderList | undefined; nowMs: number }) {
   if (!list) return <Pill icon="radio-outline" label="Updating…" style={styles.pill} />;
-  const liveCount = list.riders.filter((rider) => !isSilent(rider, nowMs)).length;
+  const liveCount = list.riders.filter((rider) => !isOffline(rider, nowMs)).length;
   return (
     <Pill
       icon="radio-outline"

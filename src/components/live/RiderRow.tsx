@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useUserId } from '@/hooks/useUserId';
-import { getAssistanceStatus, isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
+import { getAssistanceStatus, isOffline, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { getSortValue, LIVE_SORTS } from '@/lib/riders/riderOrder';
 import {
   ASSISTANCE_LABELS,
@@ -67,17 +67,17 @@ export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowP
   const preferences = useUnitPreferences();
   const { width, fontScale } = useWindowDimensions();
   const isOwn = useUserId() === rider.userId;
-  const hasNoSignal = isSilent(rider, nowMs);
+  const isRiderOffline = isOffline(rider, nowMs);
   const status = getAssistanceStatus(rider);
 
   const name = isOwn ? 'You' : rider.displayName;
   const activeColor = isOwn ? 'accent' : 'text';
-  const color = hasNoSignal && !status ? 'secondaryText' : activeColor;
+  const color = isRiderOffline && !status ? 'secondaryText' : activeColor;
   const { quantity } = LIVE_SORTS[sort];
   const value = getSortValue(omitStaleValues(rider, nowMs), sort, ownPosition);
   const distanceAway =
     !isOwn && sort !== 'proximity' && formatDistanceAway(ownPosition, rider, preferences);
-  const details = hasNoSignal
+  const details = isRiderOffline
     ? [formatLastSeen(rider, nowMs), distanceAway]
     : [distanceAway, ...describeActivity(rider, sort, preferences)].filter(Boolean).slice(0, 2);
 

@@ -10,7 +10,7 @@ import {
   computeAgeS,
   getAssistanceStatus,
   isFriend,
-  isSilent,
+  isOffline,
   type Rider,
 } from '@/lib/riders/rider';
 import { ASSISTANCE_LABELS, formatCompactValue, joinDetails } from '@/lib/riders/riderText';
@@ -27,7 +27,7 @@ export interface MarkerContext {
   nowMs: number;
 }
 
-const Z_INDEX = { silent: 4, online: 5, cluster: 6, needs_pickup: 20, needs_help: 21 };
+const Z_INDEX = { offline: 4, online: 5, cluster: 6, needs_pickup: 20, needs_help: 21 };
 
 /** All that a marker shows. Its JSON is the key that tells the map when to redraw. */
 interface RiderLabelProps extends Pick<Rider, 'sport' | 'batteryPct'> {
@@ -44,7 +44,7 @@ export function createRiderMarker(
   onPress: () => void,
 ): MapMarker {
   const status = getAssistanceStatus(rider);
-  const isDimmed = isSilent(rider, nowMs);
+  const isDimmed = isOffline(rider, nowMs);
   const label: RiderLabelProps = {
     name: rider.userId === ownUserId ? 'You' : rider.displayName,
     reading: isDimmed
@@ -62,7 +62,7 @@ export function createRiderMarker(
     content: <RiderLabel {...label} />,
     contentKey: JSON.stringify([label, theme.name]),
     anchor: { x: 0.5, y: 1 },
-    zIndex: Z_INDEX[status ?? (isDimmed ? 'silent' : 'online')],
+    zIndex: Z_INDEX[status ?? (isDimmed ? 'offline' : 'online')],
     accessibilityLabel: joinDetails(
       [
         label.name,
@@ -81,7 +81,7 @@ export function createClusterMarker(
   { theme, nowMs }: MarkerContext,
   onPress: () => void,
 ): MapMarker {
-  const isDimmed = riders.every((rider) => isSilent(rider, nowMs));
+  const isDimmed = riders.every((rider) => isOffline(rider, nowMs));
   return {
     id,
     coordinate: { lat, lon },

@@ -15,7 +15,7 @@ import { useRecordingValues } from '@/hooks/useRecordingValues';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
 import type { Recording } from '@/lib/recording/recording';
-import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
+import { isOffline, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { compareRiders } from '@/lib/riders/riderMetrics';
 import { selectRecording } from '@/store/trackingSelectors';
 
@@ -84,7 +84,7 @@ function ComparedValues({ recording, rider }: { recording: Recording; rider: Rid
   return (
     <ScrollContent>
       <AssistanceBanner rider={rider} />
-      {isSilent(rider, nowMs) && <RiderOfflineBanner />}
+      {isOffline(rider, nowMs) && <RiderOfflineBanner />}
       <ComparisonTable rows={rows} otherName={rider.displayName} />
     </ScrollContent>
   );

@@ -8,7 +8,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useRecentOwnFix } from '@/hooks/useRecentOwnFix';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
-import { isSilent, omitStaleValues, type Rider } from '@/lib/riders/rider';
+import { isOffline, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { listRiderMetrics } from '@/lib/riders/riderMetrics';
 import { formatDistanceAway, joinDetails } from '@/lib/riders/riderText';
 
@@ -39,7 +39,7 @@ export function LiveSummary({ rider, isOwn }: { rider: Rider; isOwn: boolean }) 
       >
         <SignalPill rider={rider} />
       </RiderIdentity>
-      {isSilent(rider, nowMs) && <RiderOfflineBanner />}
+      {isOffline(rider, nowMs) && <RiderOfflineBanner />}
       <Card>
         <MetricGrid>
           {listRiderMetrics(rider.sport).map((metric, index) => (

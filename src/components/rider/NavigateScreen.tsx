@@ -18,7 +18,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
-import { isSilent, MAX_ONLINE_AGE_S, type Rider } from '@/lib/riders/rider';
+import { isOffline, MAX_ONLINE_AGE_S, type Rider } from '@/lib/riders/rider';
 import { formatCompactValue, formatLastSeen, joinDetails } from '@/lib/riders/riderText';
 import { formatDecimalCoordinate, formatDegreeMinuteCoordinate } from '@/utils/coordinateFormat';
 import { formatAge } from '@/utils/duration';
@@ -91,7 +91,7 @@ function Target({ rider, hasLeft }: { rider: Rider; hasLeft: boolean }) {
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <AssistanceBanner rider={rider} />
-      {(hasLeft || isSilent(rider, nowMs)) && <RiderOfflineBanner />}
+      {(hasLeft || isOffline(rider, nowMs)) && <RiderOfflineBanner />}
       {ownFix && <OwnFixWarning fix={ownFix} nowMs={nowMs} />}
       <View style={styles.target}>
         <View>

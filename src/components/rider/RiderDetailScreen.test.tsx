@@ -36,7 +36,7 @@ describe('live data', () => {
     ]);
   });
 
-  it('has no speed once the rider is silent', async () => {
+  it('has no speed once the rider is offline', async () => {
     await launchDetail();
 
     await scenario.advanceTime(65);
@@ -52,6 +52,18 @@ describe('live data', () => {
 
     expect(screen.getByText('Mia needs help')).toBeOnTheScreen();
     expect(screen.getByLabelText('Battery: 14 %')).toBeOnTheScreen();
+  });
+
+  it('is a last known position as soon as a friend who needs a pickup stops', async () => {
+    scenario.server.seed.addFriendship(scenario.viewerId, miaId);
+    scenario.publishPosition(miaId, { riderStatus: 'needs_pickup' });
+    await launchDetail();
+    scenario.server.seed.endLiveSession(miaId);
+
+    await scenario.advanceTime(5);
+
+    expect(await screen.findByText('Rider offline – last known position.')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Live · /)).toBeNull();
   });
 
   it('disappears when the rider stops', async () => {

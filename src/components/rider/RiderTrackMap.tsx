@@ -6,7 +6,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useTheme } from '@/hooks/useTheme';
 import { type LiveTrack, NO_TRACK_POINTS } from '@/lib/riders/liveTrack';
-import { isSilent, type Rider } from '@/lib/riders/rider';
+import { isOffline, type Rider } from '@/lib/riders/rider';
 
 import { FittedMap } from './FittedMap';
 
@@ -20,7 +20,7 @@ export function RiderTrackMap({ rider, track }: { rider: Rider; track: LiveTrack
 
   const marker = createPositionMarker({ lat, lon }, theme, {
     id: 'rider-position',
-    color: theme.colors[isSilent(rider, nowMs) ? 'secondaryText' : 'accent'],
+    color: theme.colors[isOffline(rider, nowMs) ? 'secondaryText' : 'accent'],
     accessibilityLabel: `Position of ${rider.displayName}`,
   });
   return <FittedMap coordinates={coordinates} polylines={polylines} markers={[marker]} />;

@@ -11,23 +11,23 @@ const REGION = createRegionAround(LAKE, 4000);
 const buildRiderAt = (userId, eastM, northM, overrides = {}) =>
   buildRider({ userId, ...offsetCoordinate(LAKE, eastM, northM), ...overrides });
 
-const cluster = (riders, region = REGION) => clusterRiders(riders, region, MAP_WIDTH_PT);
+const clusterInRegion = (riders, region = REGION) => clusterRiders(riders, region, MAP_WIDTH_PT);
 
 describe('clusterRiders', () => {
   it('groups riders whose markers would overlap side by side', () => {
-    const { clusters } = cluster([buildRiderAt('a', 0, 0), buildRiderAt('b', 1000, 0)]);
+    const { clusters } = clusterInRegion([buildRiderAt('a', 0, 0), buildRiderAt('b', 1000, 0)]);
 
     expect(clusters.map(({ riders }) => riders.length)).toEqual([2]);
   });
 
   it('leaves riders at the same distance single when one is above the other', () => {
-    const { singleRiders } = cluster([buildRiderAt('a', 0, 0), buildRiderAt('b', 0, 1000)]);
+    const { singleRiders } = clusterInRegion([buildRiderAt('a', 0, 0), buildRiderAt('b', 0, 1000)]);
 
     expect(singleRiders).toHaveLength(2);
   });
 
   it('puts a cluster at the centre of its riders', () => {
-    const { clusters } = cluster([buildRiderAt('a', 200, 0), buildRiderAt('b', 600, 0)]);
+    const { clusters } = clusterInRegion([buildRiderAt('a', 200, 0), buildRiderAt('b', 600, 0)]);
 
     expect(computeDistanceM(clusters[0], offsetCoordinate(LAKE, 400, 0))).toBeLessThan(1);
   });
@@ -35,7 +35,11 @@ describe('clusterRiders', () => {
   it.each(['needs_help', 'needs_pickup'])('never groups a rider with status %s', (riderStatus) => {
     const friend = buildRiderAt('friend', 0, 0, { riderStatus });
 
-    const { singleRiders } = cluster([buildRiderAt('a', 5, 0), friend, buildRiderAt('b', 9, 0)]);
+    const { singleRiders } = clusterInRegion([
+      buildRiderAt('a', 5, 0),
+      friend,
+      buildRiderAt('b', 9, 0),
+    ]);
 
     expect(singleRiders).toEqual([friend]);
   });
@@ -44,7 +48,7 @@ describe('clusterRiders', () => {
     const west = buildRider({ userId: 'west', lat: -16.8, lon: 179.9995 });
     const east = buildRider({ userId: 'east', lat: -16.8, lon: -179.9995 });
 
-    const { clusters } = cluster([west, east], createRegionAround(west, 4000));
+    const { clusters } = clusterInRegion([west, east], createRegionAround(west, 4000));
 
     expect(computeDistanceM(clusters[0], west)).toBeCloseTo(53.2, 0);
   });
@@ -57,7 +61,7 @@ describe('clusterRiders', () => {
         Math.floor(index / 20) * 280 - 3500,
       ),
     );
-    const { singleRiders, clusters } = cluster(riders);
+    const { singleRiders, clusters } = clusterInRegion(riders);
 
     it('returns fewer than 80 markers', () => {
       expect(singleRiders.length + clusters.length).toBeLessThan(80);
@@ -72,7 +76,7 @@ describe('clusterRiders', () => {
     });
 
     it('returns the same clusters for any input order', () => {
-      expect(cluster([...riders].reverse()).clusters).toEqual(clusters);
+      expect(clusterInRegion([...riders].reverse()).clusters).toEqual(clusters);
     });
   });
 });

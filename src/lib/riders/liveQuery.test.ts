@@ -30,12 +30,12 @@ describe('formatBoundingBox', () => {
   });
 
   it('contains the whole region', () => {
-    const between = (min, max) => fc.double({ min, max, noNaN: true });
+    const createRange = (min, max) => fc.double({ min, max, noNaN: true });
     const regions = fc.record({
-      lat: between(-60, 60),
-      lon: between(-180, 180),
-      latSpanDeg: between(0.001, 60),
-      lonSpanDeg: between(0.001, 200),
+      lat: createRange(-60, 60),
+      lon: createRange(-180, 180),
+      latSpanDeg: createRange(0.001, 60),
+      lonSpanDeg: createRange(0.001, 200),
     });
     const toleranceDeg = 1e-6;
 

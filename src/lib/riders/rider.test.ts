@@ -3,7 +3,7 @@ import { buildRider, FIX_TIME_MS } from '../../../dev/testing/riderFixtures';
 import {
   computeAgeS,
   createRider,
-  isSilent,
+  isOffline,
   omitStaleValues,
   selectRidersNeedingAssistance,
 } from './rider';
@@ -31,18 +31,22 @@ describe('age', () => {
   });
 });
 
-describe('isSilent', () => {
+describe('isOffline', () => {
   it('is false at exactly 60 s', () => {
-    expect(isSilent(buildRider(), FIX_TIME_MS + 60_000)).toBe(false);
+    expect(isOffline(buildRider(), FIX_TIME_MS + 60_000)).toBe(false);
   });
 
   it('is true after 60 s', () => {
-    expect(isSilent(buildRider(), FIX_TIME_MS + 60_001)).toBe(true);
+    expect(isOffline(buildRider(), FIX_TIME_MS + 60_001)).toBe(true);
+  });
+
+  it('is true as soon as the rider has ended live', () => {
+    expect(isOffline(buildRider({ isEnded: true }), FIX_TIME_MS)).toBe(true);
   });
 });
 
 describe('omitStaleValues', () => {
-  it('makes the speed and climb of a silent rider unknown', () => {
+  it('makes the speed and climb of an offline rider unknown', () => {
     const rider = omitStaleValues(buildRider(), FIX_TIME_MS + 90_000);
 
     expect(rider).toMatchObject({ speedMs: null, climbMs: null, maxSpeedMs: 16, altM: 1791 });

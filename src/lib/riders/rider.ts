@@ -25,13 +25,14 @@ export function computeAgeS({ fixTimeMs }: Pick<Rider, 'fixTimeMs'>, nowMs: numb
   return Math.max(0, (nowMs - fixTimeMs) / 1000);
 }
 
-export function isSilent(rider: Pick<Rider, 'fixTimeMs'>, nowMs: number): boolean {
-  return computeAgeS(rider, nowMs) > MAX_ONLINE_AGE_S;
+/** Whether the position is only a last known one: the rider has ended live, or the fix is old. */
+export function isOffline(rider: Rider, nowMs: number): boolean {
+  return rider.isEnded || computeAgeS(rider, nowMs) > MAX_ONLINE_AGE_S;
 }
 
-/** Speed and climb describe a moment, so they are unknown once the rider is silent. */
+/** Speed and climb describe a moment, so they are unknown once the rider is offline. */
 export function omitStaleValues(rider: Rider, nowMs: number): Rider {
-  return isSilent(rider, nowMs) ? { ...rider, speedMs: null, climbMs: null } : rider;
+  return isOffline(rider, nowMs) ? { ...rider, speedMs: null, climbMs: null } : rider;
 }
 
 /** The server tells the rider status to friends only; a viewer counts as their own friend. */

@@ -6,7 +6,7 @@ import { groupRidersByUrgency, orderRiders } from './riderOrder';
 
 const far = buildRider({ userId: 'far', ...offsetCoordinate(LAKE, 400, 0) });
 const near = buildRider({ userId: 'near', ...offsetCoordinate(LAKE, 0, 100) });
-const silent = buildRider({ userId: 'silent', fixTimeMs: FIX_TIME_MS - 90_000 });
+const offline = buildRider({ userId: 'offline', fixTimeMs: FIX_TIME_MS - 90_000 });
 
 describe('orderRiders', () => {
   it('puts the highest value first and an unknown one last', () => {
@@ -21,8 +21,8 @@ describe('orderRiders', () => {
     expect(orderRiders([far, near], 'proximity', LAKE, FIX_TIME_MS)).toEqual([near, far]);
   });
 
-  it('moves silent riders to the end', () => {
-    expect(orderRiders([silent, far], 'speed', LAKE, FIX_TIME_MS)).toEqual([far, silent]);
+  it('moves offline riders to the end', () => {
+    expect(orderRiders([offline, far], 'speed', LAKE, FIX_TIME_MS)).toEqual([far, offline]);
   });
 });
 
@@ -30,10 +30,10 @@ describe('groupRidersByUrgency', () => {
   it('puts requests first, then the live riders by distance, then the offline ones', () => {
     const needingHelp = buildRider({ userId: 'help', riderStatus: 'needs_help' });
 
-    expect(groupRidersByUrgency([silent, far, near, needingHelp], LAKE, FIX_TIME_MS)).toEqual([
+    expect(groupRidersByUrgency([offline, far, near, needingHelp], LAKE, FIX_TIME_MS)).toEqual([
       { title: 'Asking for you', riders: [needingHelp] },
       { title: 'Live now', riders: [near, far] },
-      { title: 'Last known position', riders: [silent] },
+      { title: 'Last known position', riders: [offline] },
     ]);
   });
 });

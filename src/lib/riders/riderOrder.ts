@@ -2,7 +2,7 @@ import type { LiveSort } from '@/api/generated';
 import { type Coordinate, computeDistanceM } from '@/utils/geodesy';
 import type { Quantity } from '@/utils/units';
 
-import { getAssistanceStatus, isSilent, type Rider, selectRidersNeedingAssistance } from './rider';
+import { getAssistanceStatus, isOffline, type Rider, selectRidersNeedingAssistance } from './rider';
 import type { RiderMetric } from './riderMetrics';
 
 export const LIVE_SORTS = {
@@ -26,7 +26,7 @@ export function getSortValue(
 
 /**
  * The server selects the top riders. Sorting them again uses the exact position, which the server
- * does not get, puts silent riders last, and works on the last data when offline.
+ * does not get, puts offline riders last, and works on the last data when offline.
  */
 export function orderRiders(
   riders: readonly Rider[],
@@ -39,7 +39,7 @@ export function orderRiders(
     .map((rider) => {
       const value = getSortValue(rider, sort, ownPosition);
       const rank = value === null ? Number.MAX_SAFE_INTEGER : value * direction;
-      return { rider, rank, group: Number(isSilent(rider, nowMs)) };
+      return { rider, rank, group: Number(isOffline(rider, nowMs)) };
     })
     .sort((a, b) => a.group - b.group || a.rank - b.rank)
     .map(({ rider }) => rider);
@@ -56,7 +56,10 @@ export function groupRidersByUrgency(
   );
   return [
     { title: 'Asking for you', riders: selectRidersNeedingAssistance(riders) },
-    { title: 'Live now', riders: otherRiders.filter((rider) => !isSilent(rider, nowMs)) },
-    { title: 'Last known position', riders: otherRiders.filter((rider) => isSilent(rider, nowMs)) },
+    { title: 'Live now', riders: otherRiders.filter((rider) => !isOffline(rider, nowMs)) },
+    {
+      title: 'Last known position',
+      riders: otherRiders.filter((rider) => isOffline(rider, nowMs)),
+    },
   ].filter((section) => section.riders.length > 0);
 }
