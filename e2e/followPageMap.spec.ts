@@ -14,10 +14,13 @@ function installFakeMapsApi() {
   }
   class FakeMap {
     setOptions() {}
-    addListener() {}
     fitBounds() {}
-    getBounds() {}
-    panTo() {}
+    getBounds() {
+      return { contains: ({ lat }) => Math.abs(lat - window.centreLat) < 0.01 };
+    }
+    panTo({ lat }) {
+      window.centreLat = lat;
+    }
   }
   window.google = {
     maps: { Map: FakeMap, Marker: FakeOverlay, Polyline: FakeOverlay, SymbolPath: { CIRCLE: 0 } },
@@ -45,8 +48,7 @@ async function openPageWithMapsKey(openPage, user, handleScriptRequest) {
 const getPlainMap = (page) => page.getByRole('img', { name: /^The track/ });
 
 test('draws the rider and the track on Google Maps', async ({ createLiveRider, openPage }) => {
-  // The next fix lies 5 s of travel ahead. Arriving sooner, it would rightly be taken for a spike.
-  const rider = await createLiveRider('Mara', { trackDurationS: 30, ageS: 5 });
+  const rider = await createLiveRider('Mara', { trackDurationS: 30 });
   const page = await openPageWithMapsKey(openPage, rider.user, serveFakeMapsApi);
 
   const { lat, lon } = await rider.publishNextFix();
@@ -60,6 +62,34 @@ test('draws the rider and the track on Google Maps', async ({ createLiveRider, o
         expect.objectContaining({ path: expect.arrayContaining([position]) }),
       ]),
     );
+});
+
+test.describe('a rider who moves from 46° N to 46.1° N', () => {
+  /** Returns the latitude of the map's centre afterwards. */
+  async function moveRider({ createLiveRider, openPage }, centreLat) {
+    const overrides = { lat: 46 };
+    const rider = await createLiveRider('Mara', { overrides });
+    const page = await openPageWithMapsKey(openPage, rider.user, serveFakeMapsApi);
+    await page.waitForFunction(() => window.overlays?.[0]?.position);
+    await page.evaluate((lat) => (window.centreLat = lat), centreLat);
+
+    overrides.lat = 46.1;
+    await rider.publishNextFix();
+
+    await page.waitForFunction(() => window.overlays[0].position.lat === 46.1);
+    return page.evaluate(() => window.centreLat);
+  }
+
+  test('is followed out of the view', async ({ createLiveRider, openPage }) => {
+    expect(await moveRider({ createLiveRider, openPage }, 46)).toBe(46.1);
+  });
+
+  test('is not followed while the visitor looks elsewhere', async ({
+    createLiveRider,
+    openPage,
+  }) => {
+    expect(await moveRider({ createLiveRider, openPage }, 47)).toBe(47);
+  });
 });
 
 test('returns to the plain map when Google refuses the key', async ({

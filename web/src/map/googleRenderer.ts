@@ -52,7 +52,7 @@ function toPolylineOptions(polyline: MapPolyline): google.maps.PolylineOptions {
   };
 }
 
-/** Replaces the content of `container` with a Google map that follows the rider until dragged. */
+/** Replaces the content of `container` with a Google map, which follows a rider who is in view. */
 export async function createGoogleRenderer(
   container: HTMLElement,
   apiKey: string,
@@ -73,15 +73,14 @@ export async function createGoogleRenderer(
   const marker = new google.maps.Marker({ map, clickable: false });
   const lines: google.maps.Polyline[] = [];
   let lastScene: MapScene | null = null;
-  let isFollowing = true;
-  map.addListener('dragstart', () => (isFollowing = false));
+  const isInView = (coordinate: Coordinate) => map.getBounds()?.contains(toLatLng(coordinate));
 
   return (scene) => {
     const { colors } = scene.theme;
     const position = toLatLng(scene.position);
     if (scene.theme !== lastScene?.theme) map.setOptions({ styles: createMapStyle(colors) });
     if (scene.sessionId !== lastScene?.sessionId) map.fitBounds(toBounds(scene.region), 0);
-    else if (isFollowing && !map.getBounds()?.contains(position)) map.panTo(position);
+    else if (isInView(lastScene.position) && !isInView(scene.position)) map.panTo(position);
 
     for (const line of lines.splice(scene.polylines.length)) line.setMap(null);
     scene.polylines.forEach((polyline, index) => {
