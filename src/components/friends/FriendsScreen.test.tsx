@@ -91,6 +91,15 @@ it('polls nothing in the background', async () => {
   expect(scenario.server.requestLog).toHaveLength(requestCount);
 });
 
+it('lists the followed users when only their positions fail to load', async () => {
+  scenario.addRider('Mia', { isFriend: true });
+  scenario.server.faults.addFault('serverError', { operation: 'listLiveRiders' });
+
+  await scenario.launch(PATH);
+
+  expect(await findButton('Mia, Friends')).toBeOnTheScreen();
+});
+
 it('shows an error, and not empty lists, when loading fails', async () => {
   scenario.server.faults.addFault('serverError');
 

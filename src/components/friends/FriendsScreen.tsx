@@ -86,13 +86,11 @@ function Follows() {
     void live.refetch();
   };
 
-  if (!follows.data) {
-    return follows.error ? (
-      <ErrorView error={follows.error} subject="your friends" onRetry={retry} />
-    ) : (
-      <SkeletonList />
-    );
+  if (!follows.data && follows.error) {
+    return <ErrorView error={follows.error} subject="your friends" onRetry={retry} />;
   }
+  // The live rows go on top, so arriving later they would move a row from under the user's finger.
+  if (!follows.data || (!live.list && !live.error)) return <SkeletonList />;
 
   const { following, followers } = follows.data;
   return (
