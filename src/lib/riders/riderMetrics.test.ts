@@ -19,16 +19,12 @@ describe('listRiderMetrics', () => {
 });
 
 describe('compareRiders', () => {
-  const findSpeedLeader = (ownSpeedMs, otherSpeedMs) =>
-    compareRiders(
-      'kite',
-      buildRider({ speedMs: ownSpeedMs }),
-      buildRider({ speedMs: otherSpeedMs }),
-      {
-        units: 'metric',
-        speedInKnots: false,
-      },
-    ).find((row) => row.metric === 'speedMs').leader;
+  const findLeader = (sport, metric, own, other) =>
+    compareRiders(sport, buildRider({ [metric]: own }), buildRider({ [metric]: other }), {
+      units: 'metric',
+      speedInKnots: false,
+    }).find((row) => row.metric === metric).leader;
+  const findSpeedLeader = (own, other) => findLeader('kite', 'speedMs', own, other);
 
   it.each([
     [14, 12, 'own'],
@@ -39,6 +35,13 @@ describe('compareRiders', () => {
 
   it('names no leader when both values read the same', () => {
     expect(findSpeedLeader(12.001, 12.002)).toBeNull();
+  });
+
+  it.each([
+    ['paragliding', 'own'],
+    ['kite', null],
+  ])('gives a higher altitude in %s to %s', (sport, expected) => {
+    expect(findLeader(sport, 'altM', 4, 1)).toBe(expected);
   });
 
   it('names no leader when a value is unknown', () => {

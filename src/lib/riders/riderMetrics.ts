@@ -38,8 +38,14 @@ export interface ComparisonRow {
   metric: RiderMetric;
   own: number | null;
   other: number | null;
-  /** Null when a value is unknown or both read the same on screen. */
+  /** Null when a value is unknown or only noise, or when both read the same on screen. */
   leader: 'own' | 'other' | null;
+}
+
+/** On water, differences in altitude and climb come from the two GPS receivers alone. */
+function isNoise(sport: Sport, metric: RiderMetric): boolean {
+  const { quantity } = METRICS[metric];
+  return SPORTS[sport].terrain === 'water' && quantity !== 'speed' && quantity !== 'distance';
 }
 
 export function compareRiders(
@@ -53,7 +59,12 @@ export function compareRiders(
     const other = otherValues[metric];
     const formatValue = (value: number) =>
       formatMeasurement(METRICS[metric].quantity, value, preferences).value;
-    if (own === null || other === null || formatValue(own) === formatValue(other)) {
+    if (
+      own === null ||
+      other === null ||
+      isNoise(sport, metric) ||
+      formatValue(own) === formatValue(other)
+    ) {
       return { metric, own, other, leader: null };
     }
     return { metric, own, other, leader: own > other ? 'own' : 'other' };
