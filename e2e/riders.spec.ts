@@ -2,6 +2,7 @@ import { offsetCoordinate } from '@/utils/geodesy';
 
 import { SCENARIOS } from '../dev/scenarios/scenarios';
 import { expect, test } from './support/fixtures';
+import { pressButton } from './support/trackActions';
 
 test('two users become friends, and one navigates to the other', async ({
   createUser,
@@ -18,22 +19,22 @@ test('two users become friends, and one navigates to the other', async ({
   });
 
   await page.getByLabel('Find riders').fill('jonas');
-  await page.getByRole('button', { name: 'Follow', exact: true }).click();
-  await page.getByRole('button', { name: 'Start following' }).click();
+  await pressButton(page, 'Follow');
+  await pressButton(page, 'Start following');
   await expect(page.getByRole('button', { name: 'Unfollow' })).toBeVisible();
   await page.getByLabel('Find riders').fill('');
   await expect(page.getByRole('button', { name: 'Following · 1' })).toBeVisible();
   await expect(page.getByText('Live now')).toBeHidden();
 
   const { page: jonasPage } = await launchApp({ account: jonas.user, path: '/friends' });
-  await jonasPage.getByRole('button', { name: 'Follow back' }).click();
-  await jonasPage.getByRole('button', { name: 'Become friends' }).click();
+  await pressButton(jonasPage, 'Follow back');
+  await pressButton(jonasPage, 'Become friends');
   await expect(jonasPage.getByRole('button', { name: 'Mara Lindqvist, Friends' })).toBeVisible();
   await jonas.publishNextFix();
   await jonas.setStatus('needs_pickup');
 
-  await page.getByRole('button', { name: /^Jonas Weber, Needs a pickup/ }).click();
-  await page.getByRole('button', { name: 'Navigate' }).click();
+  await pressButton(page, /^Jonas Weber, Needs a pickup/);
+  await pressButton(page, 'Navigate');
   await expect(page.getByText(/^Bearing 90° E/)).toBeVisible();
   await expect(page.getByText(/^1\.(49|50|51) km$/)).toBeVisible();
 });
