@@ -44,6 +44,7 @@ test('one open page follows a day from before the start to the pickup', async ({
 
   await rider.setStatus('ok');
   await expect(page.getByText('Mara has finished')).toBeVisible();
+  await expect(page.getByText('Mara needs a pickup')).toBeHidden();
 });
 
 test('shows markup in a display name as text', async ({ createLiveRider, openPage }) => {

@@ -32,12 +32,17 @@ defineScene('follow-no-signal', async ({ createLiveRider, openPage }) => {
   return page;
 });
 
-defineScene('follow-desktop', async ({ createLiveRider, openPage }) => {
+defineScene('follow-desktop-pickup', async ({ createLiveRider, openPage, captureState }) => {
   const rider = await createLiveRider('Jonas Brandt', { ...WITH_TRACK, scenario: 'flight' });
   const page = await openFollowPage(openPage, rider.user, {
     viewport: { width: 1280, height: 800 },
   });
   await expect(page.getByRole('img', { name: /^The track/ })).toBeVisible();
+  await captureState(page, 'follow-desktop');
+
+  await rider.setStatus('needs_pickup');
+  await rider.endLive();
+  await expect(page.getByText('Live tracking has stopped')).toBeVisible();
   return page;
 });
 

@@ -20,6 +20,11 @@
       </div>
     </header>
 
+    <div id="assistance" class="banner" role="alert" hidden>
+      <strong id="assistance-title"></strong>
+      <span id="assistance-text"></span>
+    </div>
+
     <main id="message" role="status">
       <svg viewBox="0 0 24 24" aria-hidden="true"><path id="message-icon" /></svg>
       <h1 id="message-title">Loading…</h1>
@@ -37,10 +42,6 @@
             <p id="session"></p>
           </div>
           <span id="state"></span>
-        </div>
-        <div id="assistance" class="banner" role="alert" hidden>
-          <strong id="assistance-title"></strong>
-          <span id="assistance-text"></span>
         </div>
         <div id="notice" class="banner" role="status" hidden>
           <strong id="notice-title"></strong>

@@ -55,7 +55,6 @@ function renderRider(state: FollowState, rider: Rider, preferences: UnitPreferen
   setText('session', `${SPORTS[rider.sport].label} · since ${startTime}`);
   setText('state', badge.label);
   getElement('state').dataset.tone = badge.tone;
-  renderNotice('assistance', selectAssistanceNotice(rider));
   renderNotice('notice', signalNotice);
   renderMetrics(omitStaleValues(rider, nowMs), preferences);
   setText('position-title', signalNotice ? 'Last known position' : 'Position');
@@ -75,6 +74,7 @@ export function renderPage(state: FollowState, preferences: UnitPreferences): vo
   document.title = reply ? `${reply.displayName} · Gustline` : 'Gustline';
   getElement('rider').hidden = !rider;
   getElement('units').hidden = !rider;
+  renderNotice('assistance', rider ? selectAssistanceNotice(rider) : null);
   renderNotice('message', message);
   if (message) getElement('message-icon').setAttribute('d', message.icon);
   if (rider) renderRider(state, rider, preferences);

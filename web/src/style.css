@@ -97,6 +97,7 @@ header {
 
 .brand {
   color: var(--accent);
+  font-size: 28px;
 }
 
 button,
@@ -125,7 +126,7 @@ a:active {
 .chip {
   min-height: 44px;
   padding: 0 12px;
-  font-size: 1rem;
+  font-size: min(1rem, 24px);
 }
 
 #copy,
@@ -214,7 +215,7 @@ body,
   border-radius: 50%;
   background: var(--raised);
   color: var(--secondaryText);
-  font-size: 1.25rem;
+  font-size: 20px;
 }
 
 #state,
@@ -238,6 +239,18 @@ body,
   padding: 12px 16px;
 }
 
+/* A request for assistance is filled, as in the app, so that it outranks the other notices. */
+#assistance {
+  margin: 0 16px 12px;
+  background: var(--warning);
+  color: var(--canvas);
+}
+
+#assistance[data-tone='danger'] {
+  background: var(--rescue);
+  color: var(--onRescue);
+}
+
 .card {
   padding: 16px;
   border: 1px solid var(--border);
@@ -252,7 +265,8 @@ body,
 }
 
 /* Under a banner the position matters more than the statistics. */
-.banner:not([hidden]) ~ #metrics {
+#assistance:not([hidden]) ~ #rider #metrics,
+#notice:not([hidden]) ~ #metrics {
   order: 1;
 }
 
@@ -281,7 +295,6 @@ small {
 
 #degree-minute-position {
   font-size: 1.25rem;
-  word-spacing: 0.15em;
 }
 
 .actions > * {
