@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Avatar } from '@/components/common/Avatar';
 import { Touchable } from '@/components/common/Touchable';
+import { MAX_ROW_FONT_SCALE } from '@/components/live/RiderRow';
+import { RowAvatar } from '@/components/live/RowAvatar';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -19,12 +20,12 @@ export function UserRow({ name, description, onPress, children }: UserRowProps) 
   const styles = useStyles();
   const identity = (
     <>
-      <Avatar name={name} />
+      <RowAvatar name={name} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
           {description}
         </AppText>
       </View>
@@ -61,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
   text: { flex: 1 },

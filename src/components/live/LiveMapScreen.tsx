@@ -32,6 +32,8 @@ const HEADER = { title: 'Live Map', navigation: 'menu' } as const;
 const CONTROL_SIZE_PT = 56;
 // The toolbar, and a marker that stands above its position.
 const TOP_PADDING_PT = 96;
+// Google's logo, at the bottom left of the map, must stay uncovered.
+const MAP_LOGO_HEIGHT_PT = 32;
 
 export function LiveMapScreen() {
   return (
@@ -105,12 +107,14 @@ function LiveMap() {
         <View style={styles.top}>
           <View style={styles.toolbar}>
             <CountPill list={list} nowMs={nowMs} />
-            <Chip label="All" isSelected={scope === 'all'} onPress={() => setScope('all')} />
-            <Chip
-              label="Following"
-              isSelected={scope === 'following'}
-              onPress={() => setScope('following')}
-            />
+            <View style={styles.scopes}>
+              <Chip label="All" isSelected={scope === 'all'} onPress={() => setScope('all')} />
+              <Chip
+                label="Following"
+                isSelected={scope === 'following'}
+                onPress={() => setScope('following')}
+              />
+            </View>
           </View>
           <AssistanceAlerts riders={assistanceRequests} ownPosition={ownFix} />
           <RefreshFailureBanner error={error} onRetry={refetch} />
@@ -122,7 +126,7 @@ function LiveMap() {
             />
           )}
         </View>
-        <View style={[styles.bottom, { bottom: insets.bottom + spacing.lg }]}>
+        <View style={[styles.bottom, { bottom: insets.bottom + MAP_LOGO_HEIGHT_PT }]}>
           {list?.riders.length === 0 && overviewRiders && (
             <EmptyMapCard
               scope={scope}
@@ -149,13 +153,13 @@ const styles = StyleSheet.create({
   top: { position: 'absolute', top: spacing.xs, left: 0, right: 0, pointerEvents: 'box-none' },
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
-  pill: { flexShrink: 1, marginRight: 'auto', minHeight: 34 },
+  pill: { flexShrink: 1, marginRight: 'auto', minHeight: 34, paddingHorizontal: spacing.sm },
+  scopes: { flexDirection: 'row', columnGap: spacing.xs },
   limitNotice: { alignSelf: 'center', maxWidth: '92%', marginTop: spacing.xs },
   bottom: {
     position: 'absolute',

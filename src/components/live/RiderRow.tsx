@@ -1,8 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { LiveSort } from '@/api/generated';
 import { AppText } from '@/components/common/AppText';
-import { Avatar } from '@/components/common/Avatar';
 import { Icon, SportIcon } from '@/components/common/Icon';
 import { MeasurementText } from '@/components/common/MeasurementText';
 import { Touchable } from '@/components/common/Touchable';
@@ -25,9 +24,10 @@ import { formatMeasurement, joinMeasurement, type UnitPreferences } from '@/util
 
 import { ASSISTANCE_STYLES } from './AssistanceBanner';
 import { BatteryLevel } from './BatteryLevel';
+import { RowAvatar } from './RowAvatar';
 
-// On a narrower screen, or with larger text, the name and details need the avatar's room.
-const MIN_WIDTH_FOR_AVATAR_PT = 350;
+/** Beside a value or a button, larger text would break a name within its words. */
+export const MAX_ROW_FONT_SCALE = 1.5;
 
 interface RiderRowProps {
   rider: Rider;
@@ -65,7 +65,6 @@ function describeActivity(rider: Rider, sort: LiveSort, preferences: UnitPrefere
 export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowProps) {
   const styles = useStyles();
   const preferences = useUnitPreferences();
-  const { width, fontScale } = useWindowDimensions();
   const isOwn = useUserId() === rider.userId;
   const isRiderOffline = isOffline(rider, nowMs);
   const status = getAssistanceStatus(rider);
@@ -96,10 +95,15 @@ export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowP
       onPress={() => onPress(rider)}
       style={styles.row}
     >
-      {width / fontScale >= MIN_WIDTH_FOR_AVATAR_PT && <Avatar name={rider.displayName} />}
+      <RowAvatar name={rider.displayName} />
       <View style={styles.text}>
-        <View style={styles.line}>
-          <AppText variant="bodyStrong" color={color} numberOfLines={1} style={styles.shrinking}>
+        <View style={styles.nameLine}>
+          <AppText
+            variant="bodyStrong"
+            color={color}
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            style={styles.shrinking}
+          >
             {name}
           </AppText>
           <BatteryLevel levelPct={rider.batteryPct} />
@@ -111,14 +115,23 @@ export function RiderRow({ rider, sort, ownPosition, nowMs, onPress }: RiderRowP
               size={15}
               color={ASSISTANCE_STYLES[status].text}
             />
-            <AppText variant="captionStrong" color={ASSISTANCE_STYLES[status].text}>
+            <AppText
+              variant="captionStrong"
+              maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+              color={ASSISTANCE_STYLES[status].text}
+            >
               {ASSISTANCE_LABELS[status]}
             </AppText>
           </View>
         )}
         <View style={styles.line}>
           <SportIcon sport={rider.sport} size={15} color="secondaryText" />
-          <AppText variant="caption" color="secondaryText" style={styles.shrinking}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
+            color="secondaryText"
+            style={styles.shrinking}
+          >
             {joinDetails(details)}
           </AppText>
         </View>
@@ -140,6 +153,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   text: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   shrinking: { flexShrink: 1 },
   value: { flexShrink: 0 },
 }));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 /** The buttons at the foot of a screen. They wrap when the text is large. */
 export function ButtonBar({ children }: { children: ReactNode }) {
@@ -13,8 +14,10 @@ export function ButtonBar({ children }: { children: ReactNode }) {
   );
 }
 
-export function BarButton(props: ComponentProps<typeof Button>) {
-  return <Button {...props} style={styles.button} />;
+/** On a narrow screen it has no icon, so that more buttons share a line. */
+export function BarButton({ icon, ...props }: ComponentProps<typeof Button>) {
+  const isNarrow = useIsNarrowWindow();
+  return <Button {...props} icon={isNarrow ? undefined : icon} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

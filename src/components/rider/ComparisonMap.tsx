@@ -9,7 +9,7 @@ import type { Recording } from '@/lib/recording/recording';
 import { type LiveTrack, NO_TRACK_POINTS } from '@/lib/riders/liveTrack';
 import type { Rider } from '@/lib/riders/rider';
 
-import { SIDE_TRACK_COLORS } from './ComparisonTable';
+import { SIDE_COLORS, SIDE_TRACK_COLORS } from './ComparisonTable';
 import { FittedMap } from './FittedMap';
 
 interface ComparisonMapProps {
@@ -56,11 +56,11 @@ export function ComparisonMap({ recording, rider, track }: ComparisonMapProps) {
   const markers = [
     createPositionMarker({ lat, lon }, theme, {
       id: 'rider-position',
-      color: SIDE_TRACK_COLORS.other,
+      color: theme.colors[SIDE_COLORS.other],
       accessibilityLabel: `Position of ${rider.displayName}`,
     }),
     ...(recording.lastPoint
-      ? [createPositionMarker(recording.lastPoint, theme, { color: SIDE_TRACK_COLORS.own })]
+      ? [createPositionMarker(recording.lastPoint, theme, { color: theme.colors[SIDE_COLORS.own] })]
       : []),
   ];
   return (

@@ -5,7 +5,8 @@ import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { MeasurementText } from '@/components/common/MeasurementText';
 import { METRICS } from '@/constants/metrics';
-import { type ColorRole, radii, spacing, themes } from '@/constants/theme';
+import { type ColorRole, MAX_NUMERAL_FONT_SCALE, radii, spacing, themes } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import type { ComparisonRow } from '@/lib/riders/riderMetrics';
@@ -14,7 +15,7 @@ import { formatMeasurement, joinMeasurement } from '@/utils/units';
 
 type Side = 'own' | 'other';
 
-const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
+export const SIDE_COLORS = { own: 'accent', other: 'warning' } satisfies Record<Side, ColorRole>;
 
 /** Bright in both themes: on the daylight map a track has a dark outline. */
 export const SIDE_TRACK_COLORS = {
@@ -51,10 +52,16 @@ export function ComparisonTable({ rows, otherName }: ComparisonTableProps) {
 
 function SideName({ side, name }: { side: Side; name: string }) {
   const styles = useStyles();
+  const maxFontScale = useIsNarrowWindow() ? 1 : MAX_NUMERAL_FONT_SCALE;
   return (
     <View style={[styles.side, side === 'other' && styles.reversed]}>
       <View style={[styles.swatch, { backgroundColor: SIDE_TRACK_COLORS[side] }]} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinking}>
+      <AppText
+        variant="captionStrong"
+        numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScale}
+        style={[styles.shrinking, side === 'other' && styles.rightAligned]}
+      >
         {name}
       </AppText>
     </View>
@@ -99,7 +106,7 @@ function Row({ row, otherName }: { row: ComparisonRow; otherName: string }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: 0, paddingHorizontal: spacing.md },
-  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: {
     minHeight: 42,
     flexDirection: 'row',
@@ -109,7 +116,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   reversed: { flexDirection: 'row-reverse' },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
+  rightAligned: { textAlign: 'right' },
   swatch: {
     width: 16,
     height: 6,

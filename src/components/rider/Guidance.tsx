@@ -96,7 +96,7 @@ export function Guidance({ rider, ownFix, nowMs }: GuidanceProps) {
           variant={isShortScreen ? 'numeralDisplay' : 'numeralHero'}
           style={styles.text}
         />
-        <AppText color="secondaryText" style={styles.text}>
+        <AppText color="secondaryText" maxFontSizeMultiplier={1.4} style={styles.text}>
           {joinDetails([
             bearingDeg === null ? 'You’re there' : `Bearing ${formatBearing(bearingDeg)}`,
             describeAltitudeDifference(altitudeDifferenceM, preferences),

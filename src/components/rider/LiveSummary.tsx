@@ -5,6 +5,7 @@ import { AssistanceBanner } from '@/components/live/AssistanceBanner';
 import { LOW_BATTERY_PCT } from '@/components/live/BatteryLevel';
 import { SPORTS } from '@/constants/sports';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { LIVE_POLL_INTERVAL_MS } from '@/hooks/usePolling';
 import { useRecentOwnFix } from '@/hooks/useRecentOwnFix';
 import { useUnitPreferences } from '@/hooks/useUnitPreferences';
@@ -23,6 +24,7 @@ export function LiveSummary({ rider, isOwn }: { rider: Rider; isOwn: boolean }) 
   const preferences = useUnitPreferences();
   const ownFix = useRecentOwnFix();
   const nowMs = useCurrentTime(LIVE_POLL_INTERVAL_MS);
+  const largeTileCount = useIsNarrowWindow() ? 0 : LARGE_TILE_COUNT;
   const values = omitStaleValues(rider, nowMs);
   const whereabouts = isOwn ? 'you' : formatDistanceAway(ownFix, rider, preferences);
 
@@ -47,7 +49,7 @@ export function LiveSummary({ rider, isOwn }: { rider: Rider; isOwn: boolean }) 
               key={metric}
               metric={metric}
               value={values[metric]}
-              variant={index < LARGE_TILE_COUNT ? 'numeralMedium' : 'numeralSmall'}
+              variant={index < largeTileCount ? 'numeralMedium' : 'numeralSmall'}
             />
           ))}
           {rider.batteryPct !== null && (

@@ -98,7 +98,12 @@ function Target({ rider, hasLeft }: { rider: Rider; hasLeft: boolean }) {
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2} style={styles.text}>
             {rider.displayName}
           </AppText>
-          <AppText variant="caption" color="secondaryText" style={styles.text}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.3}
+            style={styles.text}
+          >
             {joinDetails([
               formatLastSeen(rider, nowMs),
               rider.batteryPct !== null && `battery ${rider.batteryPct} %`,

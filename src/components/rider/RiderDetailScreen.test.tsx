@@ -165,6 +165,14 @@ describe('following', () => {
   });
 });
 
+it('shows the name without a line limit below the header', async () => {
+  await launchDetail();
+
+  const [, identityName] = screen.getAllByText('Mia');
+
+  expect(identityName).not.toHaveProp('numberOfLines');
+});
+
 it('sends a report with its reason', async () => {
   await launchDetail();
 

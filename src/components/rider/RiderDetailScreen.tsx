@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -83,30 +83,32 @@ function RiderDetail({ userId }: { userId: string }) {
       }
     >
       {rider && <RiderTrackMap rider={rider} track={watched.track} />}
-      <RefreshFailureBanner error={error} onRetry={retry} />
-      <ScrollView contentContainerStyle={styles.content}>
-        {rider ? (
-          <LiveSummary rider={rider} isOwn={isOwn} />
-        ) : (
-          <RiderIdentity name={name} description={isOwn ? 'You' : describeRelation(profile)}>
-            <Pill label="Not live" />
-          </RiderIdentity>
-        )}
-        {profile && <RiderHistory profile={profile} />}
-        {!profile && profileQuery.error && !error && (
-          <Banner
-            message="Couldn’t load this rider’s profile."
-            action={{ label: 'Retry', onPress: retry }}
-          />
-        )}
-        {!isOwn && (
-          <Button
-            label="Block or report"
-            variant="plain"
-            icon="flag-outline"
-            onPress={() => setOpenSheet('actions')}
-          />
-        )}
+      <ScrollView>
+        <RefreshFailureBanner error={error} onRetry={retry} />
+        <View style={styles.content}>
+          {rider ? (
+            <LiveSummary rider={rider} isOwn={isOwn} />
+          ) : (
+            <RiderIdentity name={name} description={isOwn ? 'You' : describeRelation(profile)}>
+              <Pill label="Not live" />
+            </RiderIdentity>
+          )}
+          {profile && <RiderHistory profile={profile} />}
+          {!profile && profileQuery.error && !error && (
+            <Banner
+              message="Couldn’t load this rider’s profile."
+              action={{ label: 'Retry', onPress: retry }}
+            />
+          )}
+          {!isOwn && (
+            <Button
+              label="Block or report"
+              variant="plain"
+              icon="flag-outline"
+              onPress={() => setOpenSheet('actions')}
+            />
+          )}
+        </View>
       </ScrollView>
       {!isOwn && (
         <ButtonBar>

@@ -20,7 +20,7 @@ export function RiderIdentity({ name, sport, description, children }: RiderIdent
     <View style={styles.identity}>
       <Avatar name={name} size={46} />
       <View style={styles.text}>
-        <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <AppText variant="heading" maxFontSizeMultiplier={1.4}>
           {name}
         </AppText>
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
@@ -36,6 +36,6 @@ export function RiderIdentity({ name, sport, description, children }: RiderIdent
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  // With large text the badge moves to its own line before the name is squeezed.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  // On a narrow screen the badge moves to its own line before the name is squeezed.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });
