@@ -5,24 +5,22 @@ import { offsetCoordinate } from '@/utils/geodesy';
 import { HOME_SPOT } from '../../dev/scenarios/scenarios';
 import type { Fixtures } from '../support/fixtures';
 import { defineScene, expect } from '../support/scene';
+import { pressButton, startRecording } from '../support/trackActions';
 
 const VIEWER_NAME = 'Mara Lindqvist';
 const LONG_NAME = 'Maximiliane Wolkenstein!';
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).first().click();
-
 const waitForText = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
-/** A spot with friends, strangers, a silent rider and a crowd. */
+/** A spot with friends, strangers, an offline rider and a crowd. */
 async function createSpot({ createUser, createLiveRider }: Fixtures) {
   const viewer = await createUser(VIEWER_NAME);
   const addRider = (name: string, eastM: number, southM: number, options = {}) =>
     createLiveRider(name, { overrides: offsetCoordinate(HOME_SPOT, eastM, -southM), ...options });
 
   const friend = await addRider('Jonas Weber', -450, 500);
-  const silentFriend = await addRider('Léa Fontaine', 300, 1500, { ageS: 250 });
+  const offlineFriend = await addRider('Léa Fontaine', 300, 1500, { ageS: 250 });
   await addRider('Inês Carvalho', 480, 750, { sport: 'wind' });
   await addRider(LONG_NAME, -250, 1100);
   for (const [index, name] of ['Kai Nakamura', 'Tom Okafor', 'Sofia Marín'].entries()) {
@@ -30,13 +28,13 @@ async function createSpot({ createUser, createLiveRider }: Fixtures) {
   }
   await addRider('Piet de Vries', -9000, -12_000, { scenario: 'flight' });
   await viewer.befriendUser(friend.user);
-  await viewer.befriendUser(silentFriend.user);
-  return { viewer, friend, silentFriend };
+  await viewer.befriendUser(offlineFriend.user);
+  return { viewer, friend, offlineFriend };
 }
 
 defineScene('live-map-offline', async (fixtures) => {
   const { launchApp, captureState } = fixtures;
-  const { viewer, friend, silentFriend } = await createSpot(fixtures);
+  const { viewer, friend, offlineFriend } = await createSpot(fixtures);
   const app = await launchApp({ account: viewer, path: '/live-map' });
   const { page } = app;
   await waitForText(page, /\d live here/);
@@ -49,13 +47,13 @@ defineScene('live-map-offline', async (fixtures) => {
   await captureState(page, 'live-map-group');
 
   await friend.setStatus('needs_pickup');
-  await silentFriend.setStatus('needs_help');
+  await offlineFriend.setStatus('needs_help');
   await app.relaunch('/live-map');
   await waitForText(page, 'Léa Fontaine needs help');
   await captureState(page, 'live-map-help');
 
   await friend.setStatus('ok');
-  await silentFriend.setStatus('ok');
+  await offlineFriend.setStatus('ok');
   await expect(page.getByText('Léa Fontaine needs help')).toBeHidden();
   await app.updateSettings({ network: 'offline' });
   await waitForText(page, 'No connection');
@@ -78,7 +76,7 @@ defineScene('live-map-empty', async ({ launchApp, createUser, createLiveRider, c
 
 defineScene('live-list-offline', async (fixtures) => {
   const { launchApp, captureState } = fixtures;
-  const { viewer, silentFriend } = await createSpot(fixtures);
+  const { viewer, offlineFriend } = await createSpot(fixtures);
   const app = await launchApp({ account: viewer, path: '/live-list' });
   const { page } = app;
   await waitForText(page, /\d live/);
@@ -87,7 +85,7 @@ defineScene('live-list-offline', async (fixtures) => {
   await pressButton(page, 'Sort: Speed');
   await captureState(page, 'live-list-sort');
 
-  await silentFriend.setStatus('needs_help');
+  await offlineFriend.setStatus('needs_help');
   await page.getByRole('radio', { name: 'Distance from me' }).click();
   await waitForText(page, 'Léa Fontaine needs help');
   await captureState(page, 'live-list-help');
@@ -117,9 +115,16 @@ defineScene('rider-not-live', async ({ launchApp, createUser, createLiveRider, c
   await pilot.user.uploadSession({ scenario: 'flight', durationS: 2400 });
   await pilot.user.uploadSession({ scenario: 'kite', durationS: 1800 });
   await pilot.user.followUser(viewer);
-  const { page } = await launchApp({ account: viewer, path: `/rider/${pilot.user.id}` });
+  const app = await launchApp({ account: viewer, path: `/rider/${pilot.user.id}` });
+  const { page } = app;
   await waitForText(page, 'to see their personal bests');
   await captureState(page, 'rider-live');
+
+  await app.updateSettings({ network: 'offline' });
+  await waitForText(page, 'No connection');
+  await captureState(page, 'rider-offline');
+  await app.updateSettings({ network: 'online' });
+  await expect(page.getByText('No connection')).toBeHidden();
 
   await pressButton(page, 'Follow');
   await captureState(page, 'rider-follow');
@@ -179,32 +184,43 @@ defineScene(
   },
 );
 
-defineScene('compare-full', async ({ launchApp, createUser, createLiveRider, captureState }) => {
-  const origin = offsetCoordinate(HOME_SPOT, 200, -250);
-  const rider = await createLiveRider('Jonas Weber', {
-    origin,
-    durationS: 600,
-    trackDurationS: 600,
-  });
-  const path = `/rider/${rider.user.id}/compare`;
-  const app = await launchApp({ account: await createUser(VIEWER_NAME), path });
-  const { page } = app;
-  await waitForText(page, 'Start a session to compare');
-  await captureState(page, 'compare-not-recording');
+defineScene(
+  'compare-not-live',
+  async ({ launchApp, createUser, createLiveRider, captureState }) => {
+    const origin = offsetCoordinate(HOME_SPOT, 200, -250);
+    const rider = await createLiveRider(LONG_NAME, {
+      origin,
+      durationS: 600,
+      trackDurationS: 600,
+    });
+    const path = `/rider/${rider.user.id}/compare`;
+    const app = await launchApp({ account: await createUser(VIEWER_NAME), path });
+    const { page } = app;
+    await waitForText(page, 'Start a session to compare');
+    await captureState(page, 'compare-not-recording');
 
-  await pressButton(page, 'Go to Track');
-  await pressButton(page, 'Start');
-  await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
-  await app.advanceTime(600);
-  await rider.publishNextFix();
-  await app.navigateTo(path);
-  await waitForText(page, 'Jonas Weber');
-  return page;
-});
+    await pressButton(page, 'Go to Track');
+    await startRecording(page);
+    await app.advanceTime(600);
+    await rider.publishNextFix();
+    await app.navigateTo(path);
+    await waitForText(page, LONG_NAME);
+    await captureState(page, 'compare-full');
+
+    await app.updateSettings({ network: 'offline' });
+    await waitForText(page, 'No connection');
+    await captureState(page, 'compare-offline');
+
+    await rider.endLive();
+    await app.updateSettings({ network: 'online' });
+    await waitForText(page, 'This rider isn’t live');
+    return page;
+  },
+);
 
 defineScene('friends-blocked', async (fixtures) => {
   const { launchApp, createUser, captureState } = fixtures;
-  const { viewer } = await createSpot(fixtures);
+  const { viewer, friend } = await createSpot(fixtures);
   await viewer.followUser(await createUser('Noor Haddad'));
   await (await createUser('Bartholomäus Featherston')).followUser(viewer);
   const app = await launchApp({ account: viewer, path: '/friends' });
@@ -219,7 +235,18 @@ defineScene('friends-blocked', async (fixtures) => {
   await waitForText(page, 'Inês Carvalho');
   await captureState(page, 'friends-search');
 
+  await page.getByLabel('Find riders').fill('Zed');
+  await waitForText(page, 'No rider’s name contains');
+  await captureState(page, 'friends-search-empty');
+
+  await friend.setStatus('needs_pickup');
   await page.getByLabel('Find riders').fill('');
+  await waitForText(page, 'Asking for you');
+  await app.updateSettings({ network: 'offline' });
+  await waitForText(page, 'No connection');
+  await captureState(page, 'friends-offline');
+
+  await app.updateSettings({ network: 'online' });
   await pressButton(page, /^Followers/);
   await pressButton(page, 'More for Bartholomäus Featherston');
   await pressButton(page, 'Block rider');
@@ -247,6 +274,14 @@ for (const { name, path, emptyText } of LIST_SCREENS) {
 }
 
 const RIDER_ID = '00000000-0000-4000-8000-000000000000';
+
+defineScene('rider-unavailable', async ({ launchApp, createUser }) => {
+  const account = await createUser(VIEWER_NAME);
+  const { page } = await launchApp({ account, path: `/rider/${RIDER_ID}` });
+  await waitForText(page, 'This rider isn’t available');
+  return page;
+});
+
 const ACCOUNT_SCREENS = [
   { name: 'live-map', path: '/live-map' },
   { name: 'live-list', path: '/live-list' },
