@@ -16,8 +16,8 @@ use crate::{
     state::AppState,
 };
 
-/// On Linux this applies to one thread, which then gets a quarter of a contended core.
-const HASH_NICE_INCREMENT: i32 = 5;
+/// On Linux this applies to one thread, which then gets a tenth of a contended core.
+const HASH_NICE_INCREMENT: i32 = 10;
 
 /// Hashes one password at a time. A hash takes a core and 19 MiB, so a burst of logins would
 /// otherwise starve the live requests.
