@@ -1,40 +1,46 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 import { pathToFileURL } from 'node:url';
 
 import { WEB_BUILD_DIRECTORY } from './paths';
 
-const HEALTH_POLL_INTERVAL_MS = 50;
+const LISTENING_LOG_FILTER = 'gustline_server::server=info';
+const LISTENING_LOG_PATTERN = /listening on (http:\S+)/;
 
 export interface ServerOptions {
   binaryPath: string;
   databaseUrl: string;
   mediaDirectory: string;
-  /** `host:port`. */
+  /** `host:port`. With port 0 the system chooses a free one. */
   bindAddress: string;
   /** Further variables of the server's configuration. */
   env?: Record<string, string>;
 }
 
-const isHealthy = (apiUrl: string) =>
-  fetch(`${apiUrl}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
+/** Resolves to the URL that the server logs once it listens, and passes every other line on. */
+function readListeningUrl(log: Readable): Promise<string> {
+  return new Promise((resolve, reject) => {
+    createInterface(log)
+      .on('line', (line) => {
+        const url = LISTENING_LOG_PATTERN.exec(line)?.[1];
+        if (url) resolve(url);
+        else process.stderr.write(`${line}\n`);
+      })
+      .on('close', () => reject(new Error('gustline-server exited before it listened')));
+  });
+}
 
-/** Starts the real server, and resolves once it has migrated the database and answers. */
+/** Starts the real server, and resolves once it has migrated the database and listens. */
 export async function startServer(options: ServerOptions) {
-  const apiUrl = `http://${options.bindAddress.replace('0.0.0.0', '127.0.0.1')}`;
-  if (await isHealthy(apiUrl)) throw new Error(`Another server already answers at ${apiUrl}`);
-
   await mkdir(options.mediaDirectory, { recursive: true });
   const serverProcess = spawn(options.binaryPath, ['serve'], {
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', 'inherit', 'pipe'],
     env: {
-      RUST_LOG: 'warn',
       ...process.env,
+      RUST_LOG: `${process.env.RUST_LOG || 'warn'},${LISTENING_LOG_FILTER}`,
       DATABASE_URL: options.databaseUrl,
       MEDIA_URL: pathToFileURL(options.mediaDirectory).href,
       BIND_ADDRESS: options.bindAddress,
@@ -47,15 +53,10 @@ export async function startServer(options: ServerOptions) {
   });
   await once(serverProcess, 'spawn');
   const exit = once(serverProcess, 'exit');
-
-  while (!(await isHealthy(apiUrl))) {
-    const exitStatus = serverProcess.exitCode ?? serverProcess.signalCode;
-    if (exitStatus !== null) throw new Error(`gustline-server exited with ${exitStatus}`);
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-  }
+  const listeningUrl = await readListeningUrl(serverProcess.stderr);
 
   return {
-    apiUrl,
+    apiUrl: listeningUrl.replace('0.0.0.0', '127.0.0.1'),
     exit,
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
       serverProcess.kill(signal);

@@ -11,7 +11,6 @@ import {
   replaceDatabaseName,
 } from './database';
 import { type DeliveredMail, startMailSink } from './mailSink';
-import { findFreePort } from './ports';
 import { startServer } from './serverProcess';
 
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
@@ -37,7 +36,7 @@ export async function startTestBackend(binaryPath: string, env: Record<string, s
       binaryPath,
       databaseUrl,
       mediaDirectory,
-      bindAddress: `127.0.0.1:${await findFreePort()}`,
+      bindAddress: '127.0.0.1:0',
       env: { SMTP_URL: mailSink.smtpUrl, ...env },
     });
     return {
