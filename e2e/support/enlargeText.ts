@@ -3,15 +3,22 @@ export function enlargeText() {
   const FONT_SCALE = 2;
 
   // react-native-web drops `maxFontSizeMultiplier`, so only React's tree still has the limit.
-  function findScale(element: HTMLElement): number {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
-      if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
-      if (maxScale) return Math.min(FONT_SCALE, maxScale);
+  // The walk starts at the root, because an element can refer to a fiber of an earlier render.
+  const scales = new Map<unknown, number>();
+  function collectScales(firstFiber, inheritedScale: number) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      const maxScale = allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+      const scale = maxScale ? Math.min(FONT_SCALE, maxScale) : inheritedScale;
+      scales.set(fiber.stateNode, scale);
+      collectScales(fiber.child, scale);
     }
-    return FONT_SCALE;
   }
+  const [, rootFiber] =
+    Object.entries(document.getElementById('root') ?? {}).find(([key]) =>
+      key.startsWith('__reactContainer'),
+    ) ?? [];
+  collectScales(rootFiber?.stateNode.current, FONT_SCALE);
 
   // The follow page sizes its text in rem.
   document.documentElement.style.fontSize = `${FONT_SCALE * 100}%`;
@@ -28,7 +35,7 @@ export function enlargeText() {
     // Icons keep their size.
     .filter(({ fontFamily }) => fontFamily.includes('Barlow'));
   for (const { element, fontSize, lineHeight } of texts) {
-    const scale = findScale(element);
+    const scale = scales.get(element) ?? FONT_SCALE;
     element.dataset.isEnlarged = 'true';
     const { maxHeight } = element.style;
     if (maxHeight) element.style.maxHeight = `calc(${maxHeight} * ${scale})`;
