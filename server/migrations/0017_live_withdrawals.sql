@@ -20,7 +20,7 @@ CREATE TRIGGER live_positions_withdraw_deleted AFTER DELETE ON live_positions
 FOR EACH ROW EXECUTE FUNCTION withdraw_position();
 
 CREATE TRIGGER live_positions_withdraw_ended AFTER UPDATE OF is_ended ON live_positions
-FOR EACH ROW WHEN (NEW.is_ended) EXECUTE FUNCTION withdraw_position();
+FOR EACH ROW WHEN (NEW.is_ended AND NOT OLD.is_ended) EXECUTE FUNCTION withdraw_position();
 
 CREATE FUNCTION withdraw_position_of_user() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -30,5 +30,7 @@ END
 $$;
 
 CREATE TRIGGER users_withdraw_position AFTER UPDATE OF live_visibility, suspended_at ON users
-FOR EACH ROW WHEN (NEW.live_visibility <> 'everyone' OR NEW.suspended_at IS NOT NULL)
+FOR EACH ROW WHEN (
+    OLD.live_visibility <> NEW.live_visibility OR OLD.suspended_at IS DISTINCT FROM NEW.suspended_at
+)
 EXECUTE FUNCTION withdraw_position_of_user();

@@ -16,6 +16,8 @@ use crate::{
     state::AppState,
 };
 
+/// Bounds the time of an assembly, which reads each chunk. Allows 16 KiB chunks for any photo.
+const MAX_STAGED_CHUNK_COUNT: i64 = 2_000;
 const MAX_CONCURRENT_READ_COUNT: usize = 4;
 /// The start-of-image marker and the first byte of the next marker. The end of the file is not
 /// checked, because phone cameras append data after the end-of-image marker.
@@ -28,6 +30,11 @@ pub async fn stage_chunk(
     new_offset: i32,
     chunk: Bytes,
 ) -> ApiResult<bool> {
+    if upload.chunk_count >= MAX_STAGED_CHUNK_COUNT {
+        let message =
+            format!("the upload has reached the limit of {MAX_STAGED_CHUNK_COUNT} staged chunks");
+        return Err(ApiError::new(ErrorCode::LimitExceeded, message));
+    }
     let object_id = write_object(state, chunk.into()).await?;
     let is_attached = staging::attach_chunk(&state.pool, upload, new_offset, object_id).await?;
     if !is_attached {

@@ -10,6 +10,7 @@ pub struct Upload {
     pub id: Uuid,
     pub byte_count: i32,
     pub offset: i32,
+    pub chunk_count: i64,
 }
 
 pub async fn fetch_upload(
@@ -19,9 +20,10 @@ pub async fn fetch_upload(
 ) -> ApiResult<Upload> {
     sqlx::query_as!(
         Upload,
-        "SELECT upload_id AS id, byte_count, received_byte_count AS offset
-         FROM photos
-         WHERE upload_id = $1 AND user_id = $2",
+        r#"SELECT upload_id AS id, byte_count, received_byte_count AS offset,
+               (SELECT count(*) FROM photo_chunks WHERE upload_id = $1) AS "chunk_count!"
+           FROM photos
+           WHERE upload_id = $1 AND user_id = $2"#,
         upload_id,
         user_id,
     )

@@ -45,7 +45,8 @@ pub async fn get_photo_upload_offset(
 ///
 /// The offset reaches `Upload-Length` only once the photo is stored. Refuses with 409
 /// `stale_offset` when `Upload-Offset` is not the server's. A complete file that is not a JPEG
-/// gives 422 `invalid_photo` and is discarded.
+/// gives 422 `invalid_photo` and is discarded. After 2,000 chunks, any but the last gives 422
+/// `limit_exceeded`.
 #[utoipa::path(patch, path = "/photos/{uploadId}", tag = "photos",
     params(("uploadId" = Uuid, Path), ("Upload-Offset" = i32, Header)),
     request_body(content = BinaryData, content_type = "application/offset+octet-stream"),

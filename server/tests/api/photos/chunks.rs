@@ -185,6 +185,25 @@ async fn accepts_chunks_of_at_most_1_mib(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn refuses_to_stage_more_than_2000_chunks(pool: PgPool) {
+    let (_app, photo) = open_upload(pool.clone()).await;
+    sqlx::query(
+        "WITH advanced AS (UPDATE photos SET received_byte_count = 1999 RETURNING upload_id)
+         INSERT INTO photo_chunks (upload_id, byte_offset, object_id)
+         SELECT upload_id, generate_series(0, 1998), gen_random_uuid() FROM advanced",
+    )
+    .execute(&pool)
+    .await
+    .unwrap();
+
+    let response_at_limit = photo.send_bytes(1999, &[0]).await;
+    let response_over_limit = photo.send_bytes(2000, &[0]).await;
+
+    response_at_limit.assert_status(204);
+    response_over_limit.assert_error(422, "limit_exceeded");
+}
+
+#[sqlx::test]
 async fn refuses_a_chunk_with_another_content_type(pool: PgPool) {
     let (_app, photo) = open_upload(pool).await;
 
