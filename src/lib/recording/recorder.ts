@@ -11,15 +11,14 @@ import { createThumbnailPolyline } from '../sessions/thumbnailPolyline';
 import { insertTrackPoints, listRecordedPoints } from '../sessions/trackPointRepository';
 import { selectPoints } from '../statistics/pointFilter';
 import { isStorageFullError, type Database } from '../storage/database';
-import { isClockSetBack, shiftSessionTimes } from './clockSetback';
 import { createDefaultTitle } from './defaultTitle';
 import { getLastActivityMs, type Recording } from './recording';
 import { RecordingBuffer } from './recordingBuffer';
 
 /** After a longer gap the phone may be at home, so the recording waits for the user's choice. */
 const MAX_GAP_MS = 30 * 60_000;
-/** The true interval across a clock change is unknown, so it counts as one sampling interval. */
-const SETBACK_GAP_MS = 5000;
+/** A last point further in the future means a changed clock, so the gap is unknown. */
+const MAX_LAST_POINT_LEAD_MS = 30_000;
 
 interface RecorderDependencies {
   device: Pick<DeviceServices, 'clock' | 'location' | 'lifecycle' | 'crashReporter'> & {
@@ -79,7 +78,6 @@ export class Recorder {
    */
   addFixes(fixes: readonly Fix[], { isLive = false } = {}): Promise<number> {
     return this.runExclusive(async () => {
-      await this.followClockSetback(fixes);
       const { buffer } = this;
       const longestGapMs = this.advanceLastActivity(fixes);
       if (buffer && isLive && longestGapMs > MAX_GAP_MS) {
@@ -170,31 +168,11 @@ export class Recorder {
       const points = await listRecordedPoints(database, id);
       const buffer = new RecordingBuffer({ id, sport, startedAtMs }, points);
       this.lastActivityMs = getLastActivityMs(buffer.createSnapshot());
-      // A clock that is far before the last point says nothing about the time that has passed.
-      buffer.isInterrupted = Math.abs(device.clock.getTimeMs() - this.lastActivityMs) > MAX_GAP_MS;
+      const gapMs = device.clock.getTimeMs() - this.lastActivityMs;
+      buffer.isInterrupted = gapMs > MAX_GAP_MS || gapMs < -MAX_LAST_POINT_LEAD_MS;
       this.setBuffer(buffer);
     }
     this.isRestored = true;
-  }
-
-  /** Moves the session onto the new clock, whose fixes would otherwise be dropped as too early. */
-  private async followClockSetback(fixes: readonly Fix[]): Promise<void> {
-    const { device, database } = this.dependencies;
-    const { buffer } = this;
-    if (!buffer || buffer.isInterrupted) return;
-    const { session, unsavedPoints } = buffer;
-    const lastPointTimeMs = buffer.getLastPoint()?.timestampMs ?? session.startedAtMs;
-    if (!isClockSetBack(fixes, device.clock.getTimeMs(), lastPointTimeMs)) return;
-
-    const earliestTimeMs = fixes.reduce((time, fix) => Math.min(time, fix.timestampMs), Infinity);
-    const offsetMs = earliestTimeMs - SETBACK_GAP_MS - this.lastActivityMs;
-    const points = await database.runTransaction(async (transaction) => {
-      await insertTrackPoints(transaction, session.id, unsavedPoints);
-      return shiftSessionTimes(transaction, session, offsetMs);
-    });
-    this.lastActivityMs += offsetMs;
-    const startedAtMs = session.startedAtMs + offsetMs;
-    this.setBuffer(new RecordingBuffer({ ...session, startedAtMs }, points));
   }
 
   /** Returns the longest interval that ends at one of `fixes`, in milliseconds. */

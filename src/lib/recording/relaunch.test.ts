@@ -106,10 +106,22 @@ describe('another sport, chosen while the session is interrupted', () => {
 it.each([
   [30 * MINUTE_MS, false],
   [30 * MINUTE_MS + 1, true],
+  [-30_000, false],
+  [-30_001, true],
 ])('after %i ms, asks before it continues: %s', async (delayMs, expected) => {
   const { services, getRecording } = await relaunchAfter(delayMs);
   await services.ensureRestored();
   expect(getRecording().isInterrupted).toBe(expected);
+});
+
+it('keeps the times of a session while the clock is set back', async () => {
+  const { device, services, before, getRecording } = await relaunchAfter(0);
+  await services.ensureRestored();
+  device.clock.advanceBy(-60 * MINUTE_MS);
+
+  await emitFixes(device, 3);
+
+  expect(getRecording()).toMatchObject({ session: before.session, lastPoint: before.lastPoint });
 });
 
 describe('killed at each step', () => {
