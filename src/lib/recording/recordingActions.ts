@@ -21,7 +21,7 @@ export async function saveRecording(services: AppServices): Promise<string | nul
   await services.livePublisher.disableLive().catch(services.reportFailure);
   await services.recorder.changeSport(services.preferences.get().sport);
   const sessionId = await services.recorder.saveRecording();
-  await services.sessionLibrary.packFinishedTracks();
+  if (sessionId) await services.sessionLibrary.packFinishedTracks([sessionId]);
   services.sessionLibrary.notifyChanged();
   return sessionId;
 }

@@ -178,11 +178,14 @@ export class SessionLibrary {
     }
   }
 
-  /** Never rejects: a track that cannot be packed stays readable, and the next call tries again. */
-  async packFinishedTracks(): Promise<void> {
+  /**
+   * Packs the tracks of `sessionIds`, by default all that are unpacked. Never rejects: a track that
+   * cannot be packed stays readable, and the next call tries again.
+   */
+  async packFinishedTracks(sessionIds?: string[]): Promise<void> {
     const { database, device } = this.context;
     try {
-      for (const id of await listUnpackedSessionIds(database)) {
+      for (const id of sessionIds ?? (await listUnpackedSessionIds(database))) {
         await database.runTransaction(async (transaction) => {
           await storePackedTrack(transaction, id, await listRecordedPoints(transaction, id));
         });

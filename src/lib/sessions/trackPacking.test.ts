@@ -79,6 +79,14 @@ describe('a trimmed session in a database of schema version 1', () => {
     expect(await listRecordedPoints(phone.database, session.id)).toEqual(points);
   });
 
+  test('is not packed by the Save of another session', async () => {
+    await startRecording(phone);
+
+    await saveRecording(phone);
+
+    expect(await listRows(phone)).toHaveLength(points.length);
+  });
+
   test('keeps its points when the packed track cannot be written', async () => {
     await phone.database.run('DROP TABLE packed_tracks');
 
