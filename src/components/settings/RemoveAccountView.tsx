@@ -5,6 +5,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import { useToast } from '@/hooks/useToast';
+import { useUserId } from '@/hooks/useUserId';
 import { removeAccountFromPhone } from '@/lib/account/accountActions';
 import { selectIsRecording } from '@/store/trackingSelectors';
 
@@ -12,6 +13,7 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { StateView } from '../common/StateView';
+import { PendingRequestsBanner } from './PendingRequestsBanner';
 import { UnsentSessionsBanner } from './UnsentSessionsBanner';
 
 /** The server rejects the token of a deleted account like a revoked one, so the user decides. */
@@ -19,12 +21,13 @@ export function RemoveAccountView() {
   const router = useRouter();
   const services = useServices();
   const showToast = useToast();
+  const userId = useUserId();
   const isRecording = useAppSelector(selectIsRecording);
   const { runChange, isPending, failureMessage } = useStoredChange();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const removeAccount = () =>
-    runChange(removeAccountFromPhone(services), () => {
+    runChange(removeAccountFromPhone(services, userId), () => {
       showToast('Removed from this phone');
       router.dismissTo('/');
     });
@@ -56,6 +59,7 @@ export function RemoveAccountView() {
         onClose={() => setIsConfirming(false)}
       >
         <UnsentSessionsBanner />
+        <PendingRequestsBanner title="Will never be sent" />
         {failureMessage && <Banner tone="danger" message={failureMessage} />}
       </ConfirmSheet>
     </>

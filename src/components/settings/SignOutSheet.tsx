@@ -4,16 +4,15 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useServices } from '@/hooks/useServices';
 import { useStoredChange } from '@/hooks/useStoredChange';
 import { signOut } from '@/lib/account/accountActions';
-import { summarizePendingRequests } from '@/lib/requests/pendingSummary';
 
 import { Banner } from '../common/Banner';
 import { ConfirmSheet } from '../common/ConfirmSheet';
+import { PendingRequestsBanner } from './PendingRequestsBanner';
 import { UnsentSessionsBanner } from './UnsentSessionsBanner';
 
 export function SignOutSheet({ onClose }: { onClose(): void }) {
   const router = useRouter();
   const services = useServices();
-  const pendingRequests = useAppSelector((state) => state.services.pendingRequests);
   const isTokenRejected = useAppSelector((state) => state.services.account.isTokenRejected);
   const { runChange, isPending, failureMessage } = useStoredChange();
 
@@ -34,12 +33,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }) {
       onConfirm={() => runChange(signOut(services))}
     >
       <UnsentSessionsBanner />
-      {pendingRequests.length > 0 && (
-        <Banner
-          title="Waits for your next sign-in"
-          message={summarizePendingRequests(pendingRequests)}
-        />
-      )}
+      <PendingRequestsBanner title="Waits for your next sign-in" />
       {isTokenRejected && (
         <Banner
           tone="info"

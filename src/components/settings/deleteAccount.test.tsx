@@ -99,6 +99,16 @@ describe('with a rejected token', () => {
     expect(await findRemovalOffer()).toBeOnTheScreen();
   });
 
+  it('lists the requests that the removal would drop', async () => {
+    const { services } = await openSettings({ isTokenRevoked: true });
+    await services.settings.update({ liveVisibility: 'friends' });
+
+    await pressControl('Delete account');
+    await pressControl('Remove sessions');
+
+    expect(await screen.findByText('Will never be sent')).toBeOnTheScreen();
+  });
+
   it('refuses the removal while recording', async () => {
     const { services, auth } = await openSettings({ isTokenRevoked: true });
     await pressControl('Delete account');

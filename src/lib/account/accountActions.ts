@@ -75,8 +75,10 @@ export async function signOut(services: AppServices): Promise<void> {
 
 export async function deleteAccount(services: AppServices, password: string): Promise<void> {
   assertNotRecording(services);
+  // Another user can sign in before the reply arrives.
+  const ownerId = services.account.getUserId();
   try {
-    await services.account.sendRequestAsCurrentUser({
+    await services.account.sendRequest(ownerId, {
       method: 'DELETE',
       url: '/me',
       data: { password },
@@ -87,19 +89,22 @@ export async function deleteAccount(services: AppServices, password: string): Pr
     if (isConnectionFailure(error)) services.runDetached(services.settings.refresh());
     throw error;
   }
-  await removeAccountFromPhone(services);
+  await removeAccountFromPhone(services, ownerId);
 }
 
 /**
- * Deletes the current user's local data and signs out. A rejected token does not prove that the
- * account is deleted, so call this only after the server's confirmation or the user's.
+ * Deletes the local data of `ownerId` and signs that user out. A rejected token does not prove that
+ * the account is deleted, so call this only after the server's confirmation or the user's.
  */
-export async function removeAccountFromPhone(services: AppServices): Promise<void> {
-  const ownerId = services.account.getUserId();
+export async function removeAccountFromPhone(
+  services: AppServices,
+  ownerId: string | null,
+): Promise<void> {
   if (ownerId === null) return;
-  assertNotRecording(services);
+  const isCurrentUser = () => services.account.getUserId() === ownerId;
+  if (isCurrentUser()) assertNotRecording(services);
   await services.requestQueue.cancelRequests(ownerId, null);
   await services.sessionLibrary.deleteOwnerData(ownerId);
   await services.livePublisher.deleteOwnerData(ownerId);
-  await signOut(services);
+  if (isCurrentUser()) await signOut(services);
 }

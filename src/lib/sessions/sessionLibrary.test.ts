@@ -8,6 +8,7 @@ import {
   storeSession,
   uploadSession,
 } from '../../../dev/testing/sessionFixtures';
+import { waitUntil } from '../../../dev/testing/testRide';
 import { signInAs, startTestServer } from '../../../dev/testing/testServer';
 import { deleteAccount, signOut } from '../account/accountActions';
 import { readSessionPage } from './sessionMonths';
@@ -91,6 +92,22 @@ test("deleting the account removes its sessions and files, and keeps a guest's",
 
   expect(await phone.database.getAll('SELECT id FROM sessions')).toEqual([{ id: guestId }]);
   expect(phone.device.files.contents.size).toBe(1);
+});
+
+test('a late reply to an account deletion leaves the next user and their sessions', async () => {
+  server.faults.addFault('hang', { operation: 'deleteMe' });
+  const deletion = deleteAccount(phone, SEEDED_PASSWORD);
+  await waitUntil(() => expect(server.requestLog.at(-1)?.operation).toBe('deleteMe'));
+  await phone.account.signOut();
+  const nextAuth = server.seed.addUser();
+  await signInAs(phone, nextAuth);
+  const nextSessionId = await storeSession(phone);
+
+  server.faults.releaseHungRequests();
+  await deletion;
+
+  expect(await phone.database.getAll('SELECT id FROM sessions')).toEqual([{ id: nextSessionId }]);
+  expect(phone.account.getUserId()).toBe(nextAuth.user.id);
 });
 
 test('a photo file that could not be deleted is deleted later', async () => {
