@@ -21,7 +21,7 @@ export function RiderStatusBanner({
 }: Pick<ComponentProps<typeof Banner>, 'action' | 'style'>) {
   const liveSession = useAppSelector(selectOwnLiveSession);
   const isTaskRunning = useAppSelector(selectIsTaskRunning);
-  const endedAtMs = liveSession?.finalPosition?.timestampMs;
+  const endedAtMs = liveSession?.finalPosition?.timestampMs ?? liveSession?.estimatedEndTimeMs;
   const isOutdated = useHasExpired((endedAtMs ?? -Infinity) + LAST_POSITION_LIFETIME_MS);
   if (!liveSession || liveSession.riderStatus === 'ok') return null;
   if (!liveSession.isEnabled && isOutdated) return null;

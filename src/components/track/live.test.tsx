@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp, waitUntilTextIsGone } from '../../../dev/testing/renderApp';
-import { emitFixes, waitUntil } from '../../../dev/testing/testRide';
+import { blockWrites, emitFixes, startLiveRide, waitUntil } from '../../../dev/testing/testRide';
 import { setNetworkOnline, startTestServer } from '../../../dev/testing/testServer';
 import {
   goLive,
@@ -231,4 +231,19 @@ it('offers no erasure while another phone is live', async () => {
 
   expect(await screen.findByText(/^You are live on another phone/)).toBeVisible();
   expect(screen.queryByText('Erase')).toBeNull();
+});
+
+it('still shows a call for help after a Live off that a full disk could not store', async () => {
+  const { device, server, services, killAfterSteps } = await startLiveRide();
+  await emitFixes(device, 1);
+  await services.livePublisher.setRiderStatus('needs_help');
+  await services.requestQueue.flushAll();
+  const allowWrites = await blockWrites(device);
+  await services.livePublisher.disableLive();
+  void killAfterSteps(0);
+  await allowWrites();
+
+  await renderApp({ server, device });
+
+  expect(await screen.findByText(/visible to friends/)).toBeVisible();
 });

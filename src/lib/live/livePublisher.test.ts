@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { FakeClock } from '../../../dev/device/fakeClock';
+import { drainRequests } from '../../../dev/testing/sessionFixtures';
 import { createTestDevice } from '../../../dev/testing/testDevice';
 import { launchProcess } from '../../../dev/testing/testProcess';
 import {
@@ -11,7 +12,7 @@ import {
   waitUntil,
 } from '../../../dev/testing/testRide';
 import { setNetworkOnline, signInAs, startTestServer } from '../../../dev/testing/testServer';
-import { saveRecording, startRecording } from '../recording/recordingActions';
+import { discardRecording, saveRecording, startRecording } from '../recording/recordingActions';
 import { getRecordingSession } from '../sessions/sessionRepository';
 import { createLiveSession, writeLiveSession } from './liveSession';
 
@@ -21,6 +22,13 @@ const getPointCount = ({ recorder }) => recorder.state.get().statistics.pointCou
 const listSequenceNumbers = (ride) => ride.listPublished().map((body) => body.sequenceNumber);
 const getAgeS = ({ server, getStoredLive }) =>
   (server.clock.getTimeMs() - Date.parse(getStoredLive().position.updatedAt)) / 1000;
+
+async function relaunchRide(ride) {
+  void ride.killAfterSteps(0);
+  const appProcess = await launchProcess(ride.device);
+  await appProcess.services.ensureRestored();
+  return { ...ride, ...appProcess };
+}
 
 describe('publishing', () => {
   it('sends each point with the values of the session', async () => {
@@ -260,6 +268,93 @@ describe('the end of live', () => {
       const { getStoredLive } = await relaunchAfterDisable();
       await waitUntil(() => expect(getStoredLive()).toBeUndefined());
     });
+  });
+
+  it('is retried while storage stays full', async () => {
+    const ride = await startLiveRide();
+    await emitFixes(ride.device, 1);
+    await blockWrites(ride.device);
+    setNetworkOnline(ride, false);
+    await expect(ride.services.livePublisher.disableLive()).rejects.toThrow();
+
+    setNetworkOnline(ride, true);
+
+    await waitUntil(() => expect(ride.getStoredLive()).toBeUndefined());
+  });
+
+  it('outlasts a relaunch on a full disk for a session of an app version without the marker file', async () => {
+    const ride = await startLiveRide();
+    const { ownerId, sessionId } = ride.services.livePublisher.state.get();
+    await writeLiveSession(ride.services.database, createLiveSession(ownerId, sessionId));
+    ride.device.files.contents.clear();
+    const upgraded = await relaunchRide(ride);
+    const allowWrites = await blockWrites(ride.device);
+    await upgraded.services.livePublisher.disableLive();
+    await allowWrites();
+
+    const { services } = await relaunchRide(upgraded);
+
+    expect(services.livePublisher.state.get().isEnabled).toBe(false);
+  });
+
+  describe('after points were published but not stored', () => {
+    /** The server holds sequence number 5, and SQLite only point 0. Writes stay blocked. */
+    async function publishUnstoredPoints() {
+      const ride = await startLiveRide();
+      await emitFixes(ride.device, 1);
+      const allowWrites = await blockWrites(ride.device);
+      await emitFixes(ride.device, 5);
+      return { ...ride, allowWrites };
+    }
+
+    it.each([
+      ['Save', saveRecording],
+      ['Discard', discardRecording],
+      ['Live off', ({ livePublisher }) => livePublisher.disableLive()],
+    ])('takes effect on %s after a relaunch', async (_name, endLive) => {
+      const ride = await publishUnstoredPoints();
+      await ride.allowWrites();
+      const { services } = await relaunchRide(ride);
+
+      await endLive(services);
+
+      await waitUntil(() => expect(ride.getStoredLive()).toBeUndefined());
+    });
+
+    it.each([
+      ['freed', true],
+      ['still full', false],
+    ])(
+      'takes effect at the relaunch after an offline Live off, with storage %s',
+      async (_name, isFreed) => {
+        const ride = await publishUnstoredPoints();
+        setNetworkOnline(ride, false);
+        await expect(ride.services.livePublisher.disableLive()).rejects.toThrow();
+        if (isFreed) await ride.allowWrites();
+        await relaunchRide(ride);
+
+        setNetworkOnline(ride, true);
+
+        await waitUntil(() => expect(ride.getStoredLive()).toBeUndefined());
+      },
+    );
+  });
+
+  it('leaves a relaunched session live if it arrives after Live is on again', async () => {
+    const { auth, device, server, services, getStoredLive } = await relaunchRide(
+      await startLiveRide(),
+    );
+    await emitFixes(device, 1);
+    server.faults.addFault('serverError', { operation: 'endLiveSession' });
+    await services.livePublisher.disableLive();
+    await services.livePublisher.enableLive(auth.user.id);
+    await services.requestQueue.flushAll();
+    await emitFixes(device, 2);
+
+    server.faults.clearFaults();
+    await drainRequests(services);
+
+    expect(getStoredLive().position).toMatchObject({ sequenceNumber: 2, isEnded: false });
   });
 
   it('allows Live to be switched on again in the same session', async () => {

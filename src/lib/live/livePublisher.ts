@@ -3,7 +3,7 @@ import type { RiderStatus, SetRiderStatusRequest } from '@/api/generated';
 import type { Clock } from '@/device/deviceServices';
 import { ObservableValue, type ReadonlyObservable } from '@/utils/observableValue';
 
-import type { Recording } from '../recording/recording';
+import { getLastActivityMs, type Recording } from '../recording/recording';
 import type { RequestQueue, RequestType } from '../requests/requestQueue';
 import { createLiveSession, type LiveSession, type StatusDelivery } from './liveSession';
 import { LiveSessionStore, type LiveSessionStoreDependencies } from './liveSessionStore';
@@ -20,6 +20,11 @@ const STATUS_REPEAT_INTERVAL_MS = 60_000;
 /** `connecting` until the first position has been attempted. */
 export type LiveConnection = 'connecting' | 'connected' | 'paused';
 
+interface EndRequest extends LiveEnd {
+  /** An earlier process may have published points that a full disk kept it from storing. */
+  mayBeBehindServer?: boolean;
+}
+
 interface LivePublisherDependencies extends LiveSessionStoreDependencies {
   clock: Clock;
   requestQueue: RequestQueue;
@@ -35,9 +40,12 @@ export class LivePublisher {
   readonly state: ReadonlyObservable<LiveSession | null>;
   readonly connection = new ObservableValue<LiveConnection>('connecting');
   private readonly statusRequest: RequestType<SetRiderStatusRequest>;
-  private readonly endRequest: RequestType<LiveEnd>;
+  private readonly endRequest: RequestType<EndRequest>;
   private readonly store: LiveSessionStore;
   private statusRepeatedAtMs = -Infinity;
+  private restoredSessionId: string | null = null;
+  /** An end of live that the request queue could not store. */
+  private unqueuedEnd: { ownerId: string; end: EndRequest } | null = null;
 
   constructor(private readonly dependencies: LivePublisherDependencies) {
     this.store = new LiveSessionStore(dependencies);
@@ -58,14 +66,18 @@ export class LivePublisher {
   async restoreState(): Promise<void> {
     await this.store.restoreState();
     const liveSession = this.state.get();
+    this.restoredSessionId = liveSession?.sessionId ?? null;
     if (!liveSession || !(await this.store.hasLostDisable())) return;
 
     const { ownerId, sessionId } = liveSession;
     const recording = this.dependencies.recording.get();
     const isRunning = recording?.session.id === sessionId;
-    const end = { sessionId, sequenceNumber: isRunning ? getSequenceNumber(recording) : undefined };
+    const end = isRunning ? this.createEndRequest(recording) : { sessionId };
+    const estimatedEndTimeMs = isRunning
+      ? getLastActivityMs(recording)
+      : this.dependencies.clock.getTimeMs();
     // No final position, since the last stored point may be from after Live was switched off.
-    await this.enqueueEnd(ownerId, end, null);
+    await this.enqueueEnd(ownerId, end, { finalPosition: null, estimatedEndTimeMs });
   }
 
   /** Assigns a session with no owner to `userId`. Rejects for another account's session. */
@@ -87,11 +99,10 @@ export class LivePublisher {
     const liveSession = recording && this.store.findSession(recording.session.id);
     if (!recording || !liveSession?.isEnabled) return;
 
-    const { ownerId, sessionId, riderStatus } = liveSession;
-    const end = { sessionId, sequenceNumber: getSequenceNumber(recording) };
+    const { ownerId, riderStatus } = liveSession;
     const finalPosition = riderStatus === 'ok' ? null : createPositionSnapshot(recording);
-    const isQueued = await this.enqueueEnd(ownerId, end, finalPosition);
-    if (!isQueued) await this.sendEnd(ownerId, end);
+    await this.enqueueEnd(ownerId, this.createEndRequest(recording), { finalPosition });
+    await this.sendUnqueuedEnd();
   }
 
   /** After the end of live, `ok` also removes the position that friends still see. */
@@ -144,17 +155,31 @@ export class LivePublisher {
     return this.store.storeChanges();
   }
 
-  /** Returns false if the request could not be stored. */
-  private enqueueEnd(
+  /** Does nothing unless a full disk kept the end of live out of the request queue. */
+  async sendUnqueuedEnd(): Promise<void> {
+    const { unqueuedEnd } = this;
+    if (!unqueuedEnd) return;
+    await this.sendEnd(unqueuedEnd.ownerId, unqueuedEnd.end);
+    if (this.unqueuedEnd === unqueuedEnd) this.unqueuedEnd = null;
+  }
+
+  private createEndRequest(recording: Recording): EndRequest {
+    const sessionId = recording.session.id;
+    const mayBeBehindServer = sessionId === this.restoredSessionId;
+    return { sessionId, sequenceNumber: getSequenceNumber(recording), mayBeBehindServer };
+  }
+
+  private async enqueueEnd(
     ownerId: string,
-    end: LiveEnd,
-    finalPosition: PositionSnapshot | null,
-  ): Promise<boolean> {
-    return this.store.applyChanges(
+    end: EndRequest,
+    changes: Partial<LiveSession>,
+  ): Promise<void> {
+    const isQueued = await this.store.applyChanges(
       end.sessionId,
-      { isEnabled: false, finalPosition },
+      { ...changes, isEnabled: false },
       (transaction) => this.endRequest.enqueue(ownerId, LIVE_RESOURCE, end, transaction),
     );
+    if (!isQueued) this.unqueuedEnd = { ownerId, end };
   }
 
   private getNewestPosition(sessionId: string): PositionSnapshot | null {
@@ -213,16 +238,35 @@ export class LivePublisher {
       Math.abs(clock.getTimeMs() - this.statusRepeatedAtMs) >= STATUS_REPEAT_INTERVAL_MS;
     if (riderStatus === 'ok' || !isDue) return;
 
-    await transport.sendRiderStatus(ownerId, { sessionId, riderStatus });
     this.statusRepeatedAtMs = clock.getTimeMs();
+    await transport.sendRiderStatus(ownerId, { sessionId, riderStatus });
   }
 
-  private async sendEnd(ownerId: string, end: LiveEnd): Promise<void> {
+  private async sendEnd(ownerId: string, end: EndRequest): Promise<void> {
     // For a rider who needs a pickup or help, the landing position is the one that matters.
     if (this.store.findSession(end.sessionId)?.finalPosition) {
       await this.sendNewestPosition(ownerId, end.sessionId);
     }
-    await this.dependencies.transport.sendEnd(ownerId, end);
+    const sequenceNumber = await this.resolveEndSequenceNumber(ownerId, end);
+    await this.dependencies.transport.sendEnd(ownerId, {
+      sessionId: end.sessionId,
+      sequenceNumber,
+    });
+  }
+
+  /** The server ignores an end below its latest sequence number, assuming Live is on again. */
+  private async resolveEndSequenceNumber(
+    ownerId: string,
+    end: EndRequest,
+  ): Promise<number | undefined> {
+    const { sessionId, sequenceNumber, mayBeBehindServer } = end;
+    if (!mayBeBehindServer || sequenceNumber === undefined) return sequenceNumber;
+    const serverSequenceNumber = await this.dependencies.transport.fetchSequenceNumber(
+      ownerId,
+      end,
+    );
+    const isLiveAgain = this.store.findSession(sessionId)?.isEnabled;
+    return isLiveAgain ? sequenceNumber : Math.max(sequenceNumber, serverSequenceNumber ?? 0);
   }
 
   private async setDelivery(

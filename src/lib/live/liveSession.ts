@@ -18,6 +18,8 @@ export interface LiveSession {
   statusDelivery: StatusDelivery;
   /** Where Live ended, kept only while `riderStatus` is not `ok`. */
   finalPosition: PositionSnapshot | null;
+  /** Estimates the time of `finalPosition` when a full disk lost that position. */
+  estimatedEndTimeMs?: number;
 }
 
 /** How long friends and the follow link keep a last known position. */

@@ -30,7 +30,14 @@ export class LiveSessionStore {
   constructor(private readonly dependencies: LiveSessionStoreDependencies) {}
 
   async restoreState(): Promise<void> {
-    this.state.set(await readLiveSession(this.dependencies.database));
+    const { database, reportFailure } = this.dependencies;
+    const liveSession = await readLiveSession(database);
+    this.state.set(liveSession);
+    if (liveSession?.isEnabled && !liveSession.usesMarkerFile) {
+      await this.writeMarkerFile()
+        .then(() => this.applyChanges(liveSession.sessionId, { usesMarkerFile: true }))
+        .catch(reportFailure);
+    }
   }
 
   /** Whether the restored session was switched off while SQLite could not store that. */
@@ -47,9 +54,15 @@ export class LiveSessionStore {
 
   /** Assigns a recording with no owner to `ownerId`. Rejects for another account's recording. */
   async enableSession(ownerId: string, previous: LiveSession): Promise<void> {
-    const { database, files } = this.dependencies;
+    const { database } = this.dependencies;
     const { sessionId } = previous;
-    const liveSession = { ...previous, isEnabled: true, usesMarkerFile: true, finalPosition: null };
+    const liveSession = {
+      ...previous,
+      isEnabled: true,
+      usesMarkerFile: true,
+      finalPosition: null,
+      estimatedEndTimeMs: undefined,
+    };
     await database.runTransaction(async (transaction) => {
       const session = await getSession(transaction, sessionId);
       if (session?.status !== 'recording' || (session.ownerId ?? ownerId) !== ownerId) {
@@ -57,7 +70,7 @@ export class LiveSessionStore {
       }
       await updateSession(transaction, sessionId, { ownerId, wasLive: true });
       await writeLiveSession(transaction, liveSession);
-      await files.writeBytes(MARKER_FILE_NAME, Uint8Array.of(1));
+      await this.writeMarkerFile();
     });
     this.state.set(liveSession);
   }
@@ -107,5 +120,9 @@ export class LiveSessionStore {
     if (this.state.get()?.ownerId !== ownerId) return;
     this.state.set(null);
     await deleteLiveSession(this.dependencies.database);
+  }
+
+  private writeMarkerFile(): Promise<void> {
+    return this.dependencies.files.writeBytes(MARKER_FILE_NAME, Uint8Array.of(1));
   }
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { AxiosRequestConfig } from 'axios';
 
 import { ApiError } from '@/api/apiError';
-import type { SetRiderStatusRequest } from '@/api/generated';
+import type { LiveRiderDetail, SetRiderStatusRequest } from '@/api/generated';
 import type { Clock } from '@/device/deviceServices';
 import type { ReadonlyObservable } from '@/utils/observableValue';
 
@@ -75,6 +75,24 @@ export class LiveTransport {
     );
   }
 
+  /** The latest sequence number that the server holds for the session, or null if it holds none. */
+  fetchSequenceNumber(
+    ownerId: string,
+    { sessionId, sequenceNumber }: LiveEnd,
+  ): Promise<number | null> {
+    const params = { sessionId, afterSequenceNumber: sequenceNumber };
+    return this.mutex.runExclusive(async () => {
+      try {
+        const request = { method: 'GET', url: `/live/${ownerId}`, params };
+        const { position } = await this.sendRequest<LiveRiderDetail>(ownerId, request);
+        return position.sessionId === sessionId ? position.sequenceNumber : null;
+      } catch (error) {
+        if (error instanceof ApiError && error.isRefusal) return null;
+        throw error;
+      }
+    });
+  }
+
   private isExpired({ timestampMs }: PositionSnapshot): boolean {
     return this.dependencies.clock.getTimeMs() - timestampMs >= LAST_POSITION_LIFETIME_MS;
   }
@@ -84,9 +102,16 @@ export class LiveTransport {
     return acknowledged?.sessionId === sessionId && acknowledged.sequenceNumber === sequenceNumber;
   }
 
-  private async sendRequest(ownerId: string, request: AxiosRequestConfig): Promise<void> {
+  private async sendRequest<Reply = void>(
+    ownerId: string,
+    request: AxiosRequestConfig,
+  ): Promise<Reply> {
     const { account, isOnline } = this.dependencies;
     if (!isOnline.get()) throw createRetryableError();
-    await account.sendRequest(ownerId, { ...request, timeout: REQUEST_TIMEOUT_MS });
+    const reply = await account.sendRequest<Reply>(ownerId, {
+      ...request,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    return reply.data;
   }
 }

@@ -97,6 +97,19 @@ it.each([
   expect(server.listHandledRequests('setRiderStatus')).toHaveLength(1 + expectedCount);
 });
 
+it('waits a minute after a refused repeat', async () => {
+  const { device, server, auth, setStatus } = await startRide();
+  await setStatus('needs_help');
+  server.tables.livePositions.delete(auth.user.id);
+  server.requestLog.length = 0;
+
+  await emitFixes(device, 24, { accuracyM: 50 });
+
+  expect(server.requestLog).toMatchObject(
+    Array(2).fill({ operation: 'setRiderStatus', status: 409 }),
+  );
+});
+
 describe('after Stop', () => {
   it.each([
     ['pending', true],

@@ -91,6 +91,7 @@ export function createTrackingServices(dependencies: TrackingDependencies) {
   async function sendLiveUpdates(): Promise<void> {
     // The first failure has been reported, and a full disk must not stop Live.
     await livePublisher.storeChanges().catch(() => undefined);
+    await livePublisher.sendUnqueuedEnd().catch(reportFailure);
     const isRestricted = await settings.hasPendingRestriction();
     if (isRestricted) await requestQueue.flushUrgent();
     await livePublisher.publishNewestPosition();
