@@ -161,6 +161,7 @@ defineScene('track-interrupted-banner', async ({ launchApp, captureState }) => {
   await app.advanceTime(15 * 60);
   await app.updateSettings({ gpsSource: 'none' });
   await app.advanceTime(45);
+  await expect(page.getByText(/No GPS for/)).toBeVisible();
   await captureState(page, 'track-no-gps');
 
   await app.advanceTime(3 * 3600);

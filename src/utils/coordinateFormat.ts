@@ -17,3 +17,8 @@ function formatDegreesMinutes(degrees: number, positive: string, negative: strin
 export function formatDegreeMinuteCoordinate({ lat, lon }: Coordinate): string {
   return `${formatDegreesMinutes(lat, 'N', 'S')} ${formatDegreesMinutes(lon, 'E', 'W')}`;
 }
+
+/** For display: a wider gap between the axes keeps "N" from reading as part of the longitude. */
+export function formatDegreeMinuteLabel(coordinate: Coordinate): string {
+  return formatDegreeMinuteCoordinate(coordinate).replaceAll('′ ', '′\u00A0').replace(' ', '    ');
+}

@@ -2,7 +2,7 @@ import { METRICS } from '@/constants/metrics';
 import { SPORTS } from '@/constants/sports';
 import { computeAgeS, omitStaleValues, type Rider } from '@/lib/riders/rider';
 import { listRiderMetrics } from '@/lib/riders/riderMetrics';
-import { formatDecimalCoordinate, formatDegreeMinuteCoordinate } from '@/utils/coordinateFormat';
+import { formatDecimalCoordinate, formatDegreeMinuteLabel } from '@/utils/coordinateFormat';
 import { formatAge } from '@/utils/duration';
 import { getInitials } from '@/utils/text';
 import { formatMeasurement, joinMeasurement, type UnitPreferences } from '@/utils/units';
@@ -59,7 +59,7 @@ function renderRider(state: FollowState, rider: Rider, preferences: UnitPreferen
   renderMetrics(omitStaleValues(rider, nowMs), preferences);
   setText('position-title', signalNotice ? 'Last known position' : 'Position');
   setText('decimal-position', formatDecimalCoordinate(rider));
-  setText('degree-minute-position', formatDegreeMinuteCoordinate(rider));
+  setText('degree-minute-position', formatDegreeMinuteLabel(rider));
   setText('fix-details', `Last fix ${age} ago${rider.accuracyM === null ? '' : ` · ±${accuracy}`}`);
   getElement('directions').setAttribute(
     'href',

@@ -295,6 +295,7 @@ small {
 
 #degree-minute-position {
   font-size: 1.25rem;
+  white-space: pre-wrap;
 }
 
 .actions > * {

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing, touchTargets } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -12,10 +12,12 @@ interface ChipProps {
   onPress(): void;
   isSelected?: boolean;
   icon?: IconName;
+  /** Styles the pill. A selected chip keeps its accent. */
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A filter or menu button. Its touch target is taller than its visible pill. */
-export function Chip({ label, onPress, isSelected = false, icon }: ChipProps) {
+export function Chip({ label, onPress, isSelected = false, icon, style }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'secondaryText';
   return (
@@ -25,7 +27,7 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps) {
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, style, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText
           variant="captionStrong"
@@ -54,6 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.raised,
   },
-  selected: { backgroundColor: colors.accent },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

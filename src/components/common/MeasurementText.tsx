@@ -41,6 +41,7 @@ export function MeasurementText({
   // A narrow window has no room to enlarge three values in a row.
   const maxFontScale = useIsNarrowWindow() ? 1 : MAX_NUMERAL_FONT_SCALE;
   // The nested unit must not make the line taller than that of a value without one.
+  const minHeight = textStyles[variant].lineHeight + 1;
   const maxHeight = Math.ceil(textStyles[variant].lineHeight * Math.max(1, fontScale)) + 1;
   return (
     <AppText
@@ -49,7 +50,7 @@ export function MeasurementText({
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={maxFontScale}
-      style={[{ maxHeight }, style]}
+      style={[{ minHeight, maxHeight }, style]}
     >
       {measurement.value}
       {hasUnit && (

@@ -9,6 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Chip } from '@/components/common/Chip';
 import { IconButton } from '@/components/common/IconButton';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { describeRelation } from '@/lib/riders/relation';
 
 import { FollowSheet } from './FollowSheet';
@@ -33,13 +34,14 @@ export function UserList({
 }: UserListProps) {
   const router = useRouter();
   const insets = useSafeAreaInsets();
+  const isNarrowWindow = useIsNarrowWindow();
   const [sheet, setSheet] = useState<{ kind: 'follow' | 'actions'; user: UserSummary } | null>(
     null,
   );
   const closeSheet = () => setSheet(null);
 
   const renderUser = (user: UserSummary) => {
-    const followLabel = user.isFollower ? 'Follow back' : 'Follow';
+    const followLabel = user.isFollower && !isNarrowWindow ? 'Follow back' : 'Follow';
     return (
       <UserRow
         name={user.displayName}

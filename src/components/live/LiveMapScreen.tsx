@@ -10,6 +10,7 @@ import { Pill } from '@/components/common/Pill';
 import { RefreshFailureBanner } from '@/components/common/RefreshFailureBanner';
 import { RescueButton } from '@/components/common/RescueButton';
 import { Screen } from '@/components/common/Screen';
+import { useMapControlStyle } from '@/components/map/useMapControlStyle';
 import { spacing } from '@/constants/theme';
 import { useAssistanceRequests } from '@/hooks/useAssistanceRequests';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -44,20 +45,22 @@ export function LiveMapScreen() {
 }
 
 function CountPill({ list, nowMs }: { list: RiderList | undefined; nowMs: number }) {
-  if (!list) return <Pill icon="radio-outline" label="Updating…" style={styles.pill} />;
+  const style = [useMapControlStyle(), styles.pill];
+  if (!list) return <Pill icon="radio-outline" label="Updating…" style={style} />;
   const liveCount = list.riders.filter((rider) => !isOffline(rider, nowMs)).length;
   return (
     <Pill
       icon="radio-outline"
       color={liveCount > 0 ? 'accent' : 'secondaryText'}
       label={`${liveCount} live here`}
-      style={styles.pill}
+      style={style}
     />
   );
 }
 
 function LiveMap() {
   const insets = useSafeAreaInsets();
+  const controlStyle = useMapControlStyle();
   const ownFix = useRecentOwnFix();
   const nowMs = useCurrentTime(LIVE_POLL_INTERVAL_MS);
   const [scope, setScope] = useState<LiveScope>('all');
@@ -108,11 +111,12 @@ function LiveMap() {
           <View style={styles.toolbar}>
             <CountPill list={list} nowMs={nowMs} />
             <View style={styles.scopes}>
-              <Chip label="All" isSelected={scope === 'all'} onPress={() => setScope('all')} />
+              <Chip label="All" isSelected={scope === 'all'} onPress={() => setScope('all')} style={controlStyle} />
               <Chip
                 label="Following"
                 isSelected={scope === 'following'}
                 onPress={() => setScope('following')}
+ style={controlStyle}
               />
             </View>
           </View>
@@ -122,7 +126,7 @@ function LiveMap() {
           {list && list.totalCount > list.riders.length && (
             <Pill
               label={`Showing ${list.riders.length} of ${formatNumber(list.totalCount)} · zoom in for more`}
-              style={styles.limitNotice}
+              style={[controlStyle, styles.limitNotice]}
             />
           )}
         </View>

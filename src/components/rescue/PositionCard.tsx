@@ -8,18 +8,13 @@ import {
   describeAltitude,
   type RescuePosition,
 } from '@/lib/rescue/rescuePosition';
-import { formatDecimalCoordinate, formatDegreeMinuteCoordinate } from '@/utils/coordinateFormat';
+import { formatDecimalCoordinate, formatDegreeMinuteLabel } from '@/utils/coordinateFormat';
 import { formatAge } from '@/utils/duration';
 
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 const MAX_CURRENT_FIX_AGE_S = 60;
-
-/** Binds each hemisphere to its own number, which the wide prime glyph would otherwise obscure. */
-function separateAxes(degreeMinuteText: string): string {
-  return degreeMinuteText.replaceAll('′ ', '′\u00A0').replace(' ', '    ');
-}
 
 export function PositionCard({ position }: { position: RescuePosition }) {
   const units = useUnitPreferences();
@@ -47,7 +42,7 @@ export function PositionCard({ position }: { position: RescuePosition }) {
         {formatDecimalCoordinate(position)}
       </AppText>
       <AppText variant="numeralSmall" color="secondaryText" selectable>
-        {separateAxes(formatDegreeMinuteCoordinate(position))}
+        {formatDegreeMinuteLabel(position)}
       </AppText>
       <AppText variant="caption" color="secondaryText">
         {details.filter(Boolean).join(' · ')}

@@ -20,7 +20,7 @@ import { useUnitPreferences } from '@/hooks/useUnitPreferences';
 import { useWatchedRider } from '@/hooks/useWatchedRider';
 import { isOffline, MAX_ONLINE_AGE_S, type Rider } from '@/lib/riders/rider';
 import { formatCompactValue, formatLastSeen, joinDetails } from '@/lib/riders/riderText';
-import { formatDecimalCoordinate, formatDegreeMinuteCoordinate } from '@/utils/coordinateFormat';
+import { formatDecimalCoordinate, formatDegreeMinuteLabel } from '@/utils/coordinateFormat';
 import { formatAge } from '@/utils/duration';
 import type { Fix } from '@/utils/trackPoint';
 
@@ -144,7 +144,7 @@ function CoordinatesOnly({ rider }: { rider: Rider }) {
           {formatDecimalCoordinate(rider)}
         </AppText>
         <AppText variant="numeralTiny" color="secondaryText" style={styles.text}>
-          {formatDegreeMinuteCoordinate(rider)}
+          {formatDegreeMinuteLabel(rider)}
         </AppText>
       </Card>
       <AppText color="secondaryText" style={styles.text}>

@@ -13,7 +13,7 @@ import { formatAge } from '@/utils/duration';
 import { formatMeasurement, joinMeasurement } from '@/utils/units';
 
 import { Pill } from '../common/Pill';
-import { useMapControlStyle } from './useMapControlStyle';
+import { useMapControlStyle } from '../map/useMapControlStyle';
 
 /** Whether the receiver is good enough to record, before and during a session. */
 export function GpsPill() {

@@ -18,7 +18,7 @@ import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Toggle } from '../common/Toggle';
 import { Touchable } from '../common/Touchable';
-import { useMapControlStyle } from './useMapControlStyle';
+import { useMapControlStyle } from '../map/useMapControlStyle';
 
 interface LiveToggleProps {
   isOn: boolean;

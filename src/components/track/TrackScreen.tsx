@@ -10,6 +10,7 @@ import type { MapRegion } from '@/utils/geodesy';
 
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
+import { useMapControlStyle } from '../map/useMapControlStyle';
 import { TrackSheet } from './dialogs/TrackSheet';
 import { GpsPill } from './GpsPill';
 import { LiveActions, LiveToggle } from './LiveControls';
@@ -18,7 +19,6 @@ import { TouchLock } from './TouchLock';
 import { TrackControls } from './TrackControls';
 import { TrackMap } from './TrackMap';
 import { TrackNotices } from './TrackNotices';
-import { useMapControlStyle } from './useMapControlStyle';
 import { useTrackActions } from './useTrackActions';
 import { useWindowSize } from './useWindowSize';
 
