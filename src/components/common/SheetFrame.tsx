@@ -88,7 +88,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.border,
   },
-  titleRow: { minHeight: 40, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  titleRow: {
+    minHeight: 40,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

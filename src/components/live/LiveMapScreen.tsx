@@ -111,12 +111,17 @@ function LiveMap() {
           <View style={styles.toolbar}>
             <CountPill list={list} nowMs={nowMs} />
             <View style={styles.scopes}>
-              <Chip label="All" isSelected={scope === 'all'} onPress={() => setScope('all')} style={controlStyle} />
+              <Chip
+                label="All"
+                isSelected={scope === 'all'}
+                onPress={() => setScope('all')}
+                style={controlStyle}
+              />
               <Chip
                 label="Following"
                 isSelected={scope === 'following'}
                 onPress={() => setScope('following')}
- style={controlStyle}
+                style={controlStyle}
               />
             </View>
           </View>
