@@ -91,7 +91,7 @@ impl LiveListQuery {
         online_after: DateTime<Utc>,
     ) -> f64 {
         let position = &candidate.position;
-        let is_online = || !position.is_ended && position.updated_at >= online_after;
+        let is_online = || position.is_online(online_after);
         let value = match self.sort {
             None => Some(f64::from(is_followed)),
             Some(LiveSort::Proximity) => self

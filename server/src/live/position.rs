@@ -67,6 +67,13 @@ pub struct LivePosition {
     pub is_live: bool,
 }
 
+impl LivePosition {
+    /// `online_after` is the server's time minus `MAX_ONLINE_AGE`.
+    pub fn is_online(&self, online_after: DateTime<Utc>) -> bool {
+        !self.is_ended && self.updated_at >= online_after
+    }
+}
+
 /// Returns the positions of those `user_ids` that the viewer may see, in no particular order.
 /// A viewer counts as their own friend.
 pub async fn fetch_visible_positions(

@@ -76,7 +76,7 @@ pub async fn get_public_live_rider(
             position,
             track,
         }) => {
-            let is_online = position.is_live && server_time - position.updated_at <= MAX_ONLINE_AGE;
+            let is_online = position.is_online(server_time - MAX_ONLINE_AGE);
             PublicLiveRider {
                 server_time,
                 display_name,
