@@ -6,6 +6,7 @@ use crate::util::{CHUNK_BYTE_COUNT, PhotoUpload, TestApp};
 
 static MIGRATOR: Migrator = sqlx::migrate!();
 const LAST_VERSION_OF_RELEASE_1_0: i64 = 16;
+const LAST_VERSION_OF_RELEASE_1_1: i64 = 19;
 
 #[sqlx::test(migrations = false)]
 async fn live_position_of_release_1_0_stays_listed(pool: PgPool) {
@@ -56,4 +57,17 @@ async fn photo_upload_of_release_1_0_resumes_after_its_chunk(pool: PgPool) {
     assert_eq!(photo.fetch_offset().await, CHUNK_BYTE_COUNT);
     photo.resume().await;
     photo.assert_download_is_identical().await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn token_of_release_1_1_stays_valid(pool: PgPool) {
+    MIGRATOR
+        .run_to(LAST_VERSION_OF_RELEASE_1_1, &pool)
+        .await
+        .unwrap();
+    let user = TestApp::new(pool.clone()).create_user("Mia").await;
+
+    MIGRATOR.run(&pool).await.unwrap();
+
+    user.get("/me").await.assert_status(200);
 }

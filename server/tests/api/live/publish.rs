@@ -183,6 +183,18 @@ async fn refuses_a_revoked_token_during_a_running_session(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn refuses_a_suspended_rider_during_a_running_session(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let rider = app.create_user("Mia").await;
+    let session = LiveSession::start(&rider).await;
+    app.suspend_user(&rider).await;
+
+    session.publish(1).await.assert_error(401, "invalid_token");
+
+    assert_eq!(app.count_rows("live_track_points").await, 1);
+}
+
+#[sqlx::test]
 async fn stores_each_position_of_a_batch_for_its_own_rider(pool: PgPool) {
     let app = TestApp::new(pool);
     let riders = join_all((0..40).map(|_| app.create_user("Rider"))).await;
