@@ -4,6 +4,7 @@ use std::sync::Arc;
 
 use axum::{extract::State, http::StatusCode};
 use serde::Deserialize;
+use sqlx::PgPool;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
@@ -37,12 +38,17 @@ pub async fn publish_live_position(
         .write_position(Arc::clone(&update))
         .await?;
     if !is_written {
-        let mut transaction = begin_with_caller_lock(&state.pool, claims.user_id).await?;
-        token::ensure_token_is_valid(&mut *transaction, claims.token_id, claims.user_id).await?;
-        lifecycle::start_or_resume_session(&mut transaction, &update).await?;
-        transaction.commit().await?;
+        // Unboxed, this rare path would enlarge the future of every request by kilobytes.
+        Box::pin(write_skipped_update(&state.pool, &update)).await?;
     }
     Ok(StatusCode::NO_CONTENT)
+}
+
+async fn write_skipped_update(pool: &PgPool, update: &PositionUpdate) -> ApiResult<()> {
+    let mut transaction = begin_with_caller_lock(pool, update.user_id).await?;
+    token::ensure_token_is_valid(&mut *transaction, update.token_id, update.user_id).await?;
+    lifecycle::start_or_resume_session(&mut transaction, update).await?;
+    Ok(transaction.commit().await?)
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -20,12 +20,11 @@ use crate::{
     sport::Sport,
 };
 
-const MAX_BATCH_SIZE: usize = 256;
+const MAX_BATCH_SIZE: usize = 512;
 /// PostgreSQL runs a batch on one core, and leaves that core idle during the commit.
 const MAX_CONCURRENT_BATCH_COUNT: usize = 3;
-/// A smaller batch keeps filling until `FILL_INTERVAL` after the start of the previous one, so a
-/// position that finds the writer idle does not wait.
-const TARGET_BATCH_SIZE: usize = 128;
+/// A batch that is not full keeps filling until this long after the start of the previous one, so
+/// a position that finds the writer idle does not wait.
 const FILL_INTERVAL: Duration = Duration::from_millis(8);
 /// Keeps a connection that hangs, as after a failover, from stopping all later batches.
 const BATCH_TIMEOUT: Duration = Duration::from_secs(10);
@@ -79,7 +78,7 @@ async fn process_queue(pool: PgPool, mut queue: mpsc::Receiver<QueuedUpdate>) {
 }
 
 async fn fill_batch(queue: &mut mpsc::Receiver<QueuedUpdate>, batch: &mut Vec<QueuedUpdate>) {
-    while batch.len() < TARGET_BATCH_SIZE {
+    while batch.len() < MAX_BATCH_SIZE {
         let free_count = MAX_BATCH_SIZE - batch.len();
         if queue.recv_many(batch, free_count).await == 0 {
             return;
