@@ -1,7 +1,7 @@
 //! The one error type of the handlers, and the JSON shape of every error response.
 
 use axum::{
-    Json,
+    Extension, Json,
     http::{StatusCode, header},
     response::{IntoResponse, Response},
 };
@@ -143,6 +143,10 @@ impl From<JoinError> for ApiError {
     }
 }
 
+/// A response extension that the log shows and the client does not receive.
+#[derive(Clone)]
+pub struct FailureCause(pub String);
+
 impl IntoResponse for ApiError {
     fn into_response(self) -> Response {
         match self {
@@ -152,12 +156,13 @@ impl IntoResponse for ApiError {
                 ([(header::RETRY_AFTER, retry_after_s)], error).into_response()
             }
             Self::Database(error) if is_transient_failure(&error) => {
-                tracing::warn!(%error, "database unavailable");
-                Self::database_unavailable().into_response()
+                let cause = FailureCause(error.to_string());
+                (Extension(cause), Self::database_unavailable()).into_response()
             }
             Self::Database(_) | Self::Internal(_) => {
-                tracing::error!(error = %self, "request failed");
-                Self::new(ErrorCode::InternalError, "internal server error").into_response()
+                let cause = FailureCause(self.to_string());
+                let error = Self::new(ErrorCode::InternalError, "internal server error");
+                (Extension(cause), error).into_response()
             }
         }
     }

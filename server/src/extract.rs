@@ -3,17 +3,19 @@
 use std::error::Error;
 
 use axum::{
-    body::Bytes,
+    body::{Body, Bytes, to_bytes},
     extract::{
-        DefaultBodyLimit, FromRequest, FromRequestParts, Request,
+        FromRequest, FromRequestParts, Request,
         rejection::{JsonRejection, PathRejection},
     },
-    http::{HeaderMap, StatusCode, header, request::Parts},
+    http::{HeaderMap, header, request::Parts},
 };
+use http_body_util::LengthLimitError;
+use mime::Mime;
 use serde::de::DeserializeOwned;
 use tokio::task::spawn_blocking;
 
-use crate::error::{ApiError, ErrorCode};
+use crate::error::{ApiError, ApiResult, ErrorCode};
 
 const MAX_JSON_BYTE_COUNT: usize = 16 * 1024;
 
@@ -23,12 +25,10 @@ pub struct JsonBody<T>(pub T);
 impl<T: DeserializeOwned, S: Send + Sync> FromRequest<S> for JsonBody<T> {
     type Rejection = ApiError;
 
-    async fn from_request(mut request: Request, state: &S) -> Result<Self, ApiError> {
-        DefaultBodyLimit::max(MAX_JSON_BYTE_COUNT).apply(&mut request);
-        axum::Json::from_request(request, state)
-            .await
-            .map(|json| Self(json.0))
-            .map_err(|rejection| map_json_rejection(&rejection, MAX_JSON_BYTE_COUNT))
+    async fn from_request(request: Request, _: &S) -> Result<Self, ApiError> {
+        ensure_json_content_type(request.headers())?;
+        let bytes = read_body(request.into_body(), MAX_JSON_BYTE_COUNT).await?;
+        parse_json(&bytes).map(Self)
     }
 }
 
@@ -43,16 +43,10 @@ where
 {
     type Rejection = ApiError;
 
-    async fn from_request(request: Request, state: &S) -> Result<Self, ApiError> {
-        if !has_json_content_type(request.headers()) {
-            let message = "Content-Type must be application/json";
-            return Err(ApiError::new(ErrorCode::UnsupportedMediaType, message));
-        }
-        let BinaryBody(bytes) = BinaryBody::<MAX_BYTE_COUNT>::from_request(request, state).await?;
-        spawn_blocking(move || axum::Json::from_bytes(&bytes))
-            .await?
-            .map(|json| Self(json.0))
-            .map_err(|rejection| map_json_rejection(&rejection, MAX_BYTE_COUNT))
+    async fn from_request(request: Request, _: &S) -> Result<Self, ApiError> {
+        ensure_json_content_type(request.headers())?;
+        let bytes = read_body(request.into_body(), MAX_BYTE_COUNT).await?;
+        spawn_blocking(move || parse_json(&bytes)).await?.map(Self)
     }
 }
 
@@ -62,14 +56,10 @@ pub struct BinaryBody<const MAX_BYTE_COUNT: usize>(pub Bytes);
 impl<S: Send + Sync, const MAX_BYTE_COUNT: usize> FromRequest<S> for BinaryBody<MAX_BYTE_COUNT> {
     type Rejection = ApiError;
 
-    async fn from_request(mut request: Request, state: &S) -> Result<Self, ApiError> {
-        DefaultBodyLimit::max(MAX_BYTE_COUNT).apply(&mut request);
-        Bytes::from_request(request, state)
+    async fn from_request(request: Request, _: &S) -> Result<Self, ApiError> {
+        read_body(request.into_body(), MAX_BYTE_COUNT)
             .await
             .map(Self)
-            .map_err(|rejection| {
-                map_body_rejection(rejection.status(), rejection.body_text(), MAX_BYTE_COUNT)
-            })
     }
 }
 
@@ -97,33 +87,46 @@ impl From<PathRejection> for ApiError {
     }
 }
 
-fn has_json_content_type(headers: &HeaderMap) -> bool {
-    headers
+fn ensure_json_content_type(headers: &HeaderMap) -> ApiResult<()> {
+    let is_json = headers
         .get(header::CONTENT_TYPE)
-        .and_then(|value| value.to_str().ok()?.split(';').next())
-        .is_some_and(|media_type| media_type.trim().eq_ignore_ascii_case("application/json"))
+        .and_then(|value| value.to_str().ok()?.parse::<Mime>().ok())
+        .is_some_and(|media_type| {
+            media_type.type_() == mime::APPLICATION
+                && media_type.suffix().unwrap_or(media_type.subtype()) == mime::JSON
+        });
+    if !is_json {
+        let message = "Content-Type must be application/json";
+        return Err(ApiError::new(ErrorCode::UnsupportedMediaType, message));
+    }
+    Ok(())
 }
 
-fn map_json_rejection(rejection: &JsonRejection, max_byte_count: usize) -> ApiError {
-    match rejection.status() {
-        StatusCode::UNPROCESSABLE_ENTITY => {
-            map_deserialization_error::<serde_json::Error>(rejection)
+async fn read_body(body: Body, max_byte_count: usize) -> ApiResult<Bytes> {
+    to_bytes(body, max_byte_count).await.map_err(|error| {
+        if error
+            .source()
+            .is_some_and(<dyn Error>::is::<LengthLimitError>)
+        {
+            let message = format!("the request body exceeds the limit of {max_byte_count} bytes");
+            ApiError::new(ErrorCode::PayloadTooLarge, message)
+        } else {
+            let message = format!("cannot read the request body: {error}");
+            ApiError::new(ErrorCode::MalformedRequest, message)
         }
-        status => map_body_rejection(status, rejection.body_text(), max_byte_count),
-    }
+    })
 }
 
-fn map_body_rejection(status: StatusCode, message: String, max_byte_count: usize) -> ApiError {
-    match status {
-        StatusCode::PAYLOAD_TOO_LARGE => ApiError::new(
-            ErrorCode::PayloadTooLarge,
-            format!("the request body exceeds the limit of {max_byte_count} bytes"),
-        ),
-        StatusCode::UNSUPPORTED_MEDIA_TYPE => {
-            ApiError::new(ErrorCode::UnsupportedMediaType, message)
-        }
-        _ => ApiError::new(ErrorCode::MalformedRequest, message),
-    }
+/// axum's parser allocates the path of every field, so it runs only to name a refused field.
+fn parse_json<T: DeserializeOwned>(bytes: &[u8]) -> ApiResult<T> {
+    serde_json::from_slice(bytes)
+        .or_else(|_| axum::Json::from_bytes(bytes).map(|json| json.0))
+        .map_err(|rejection| match rejection {
+            JsonRejection::JsonDataError(_) => {
+                map_deserialization_error::<serde_json::Error>(&rejection)
+            }
+            _ => ApiError::new(ErrorCode::MalformedRequest, rejection.body_text()),
+        })
 }
 
 /// axum keeps the path of the refused field in the source chain of its rejection.

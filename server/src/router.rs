@@ -2,11 +2,7 @@
 
 use std::time::Duration;
 
-use axum::{
-    Router,
-    middleware::{from_fn, from_fn_with_state, map_response},
-    response::IntoResponse,
-};
+use axum::{Router, middleware::from_fn_with_state, response::IntoResponse};
 use tower_http::{catch_panic::CatchPanicLayer, compression::CompressionLayer};
 use utoipa_axum::router::OpenApiRouter;
 
@@ -24,13 +20,30 @@ const UPLOAD_TIMEOUT: Duration = Duration::from_mins(5);
 
 /// The routes that the OpenAPI document describes.
 pub fn build_api_router() -> OpenApiRouter<AppState> {
-    let upload_routes = OpenApiRouter::new()
-        .merge(photos::build_upload_router())
-        .merge(sessions::build_upload_router())
-        .layer(from_fn_with_state(
-            UPLOAD_TIMEOUT,
-            middleware::enforce_timeout,
-        ));
+    build_standard_router().merge(build_upload_router())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    let standard_router = Router::from(build_standard_router())
+        .merge(follow_page::build_file_router(&state.config))
+        .fallback(async || ApiError::not_found("route"))
+        .method_not_allowed_fallback(async || {
+            ApiError::new(
+                ErrorCode::MethodNotAllowed,
+                "the route does not support this method",
+            )
+        });
+    let upload_router = Router::from(build_upload_router());
+    let mut router = add_shared_layers(standard_router, REQUEST_TIMEOUT)
+        .merge(add_shared_layers(upload_router, UPLOAD_TIMEOUT));
+    // The layer adds headers to every response, which riders pay for as mobile data.
+    if !state.config.cors_origins.is_empty() {
+        router = router.layer(middleware::build_cors_layer(&state.config.cors_origins));
+    }
+    router.with_state(state)
+}
+
+fn build_standard_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(auth::build_router())
         .merge(auth::password_reset::build_router())
@@ -43,35 +56,19 @@ pub fn build_api_router() -> OpenApiRouter<AppState> {
         .merge(scores::build_router())
         .merge(sessions::build_router())
         .merge(users::build_router())
-        .layer(from_fn_with_state(
-            REQUEST_TIMEOUT,
-            middleware::enforce_timeout,
-        ))
-        .merge(upload_routes)
 }
 
-pub fn build_router(state: AppState) -> Router {
-    let mut router = Router::from(build_api_router())
-        .merge(follow_page::build_file_router(&state.config))
-        .fallback(async || ApiError::not_found("route"))
-        .method_not_allowed_fallback(async || {
-            ApiError::new(
-                ErrorCode::MethodNotAllowed,
-                "the route does not support this method",
-            )
-        })
-        // Outermost first. Each call of `layer` would add a boxed service that every request clones.
-        .layer((
-            from_fn(middleware::log_request),
-            CompressionLayer::new(),
-            map_response(middleware::forbid_caching_by_default),
-            CatchPanicLayer::custom(|_| {
-                ApiError::from(anyhow::anyhow!("the handler panicked")).into_response()
-            }),
-        ));
-    // The layer adds headers to every response, which riders pay for as mobile data.
-    if !state.config.cors_origins.is_empty() {
-        router = router.layer(middleware::build_cors_layer(&state.config.cors_origins));
-    }
-    router.with_state(state)
+fn build_upload_router() -> OpenApiRouter<AppState> {
+    photos::build_upload_router().merge(sessions::build_upload_router())
+}
+
+fn add_shared_layers(router: Router<AppState>, timeout: Duration) -> Router<AppState> {
+    // Outermost first. Each call of `layer` would add a boxed service that every request clones.
+    router.layer((
+        CompressionLayer::new(),
+        from_fn_with_state(timeout, middleware::handle_request),
+        CatchPanicLayer::custom(|_| {
+            ApiError::from(anyhow::anyhow!("the handler panicked")).into_response()
+        }),
+    ))
 }

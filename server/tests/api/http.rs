@@ -1,12 +1,13 @@
 //! Behaviour that all routes share.
 
-use std::convert::Infallible;
+use std::{convert::Infallible, future::pending};
 
 use axum::{
     body::{Body, Bytes},
     http::Method,
     response::IntoResponse,
 };
+use futures_util::stream;
 use gustline_server::error::ApiError;
 use serde_json::json;
 use sqlx::PgPool;
@@ -57,6 +58,14 @@ async fn unsupported_method_has_the_error_shape(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn unsupported_method_on_an_upload_route_has_the_error_shape(pool: PgPool) {
+    TestApp::new(pool)
+        .request(Method::PUT, "/sessions")
+        .await
+        .assert_error(405, "method_not_allowed");
+}
+
+#[sqlx::test]
 async fn malformed_id_has_the_error_shape(pool: PgPool) {
     TestApp::new(pool)
         .get("/public/live/42")
@@ -84,6 +93,21 @@ async fn missing_content_type_has_the_error_shape(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn every_json_content_type_is_accepted(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Mia").await;
+
+    for content_type in [
+        "Application/JSON",
+        "application/json; charset=utf-8",
+        "application/merge-patch+json",
+    ] {
+        let request = user.patch("/me").header("content-type", content_type);
+        let response = request.body(r#"{"units":"imperial"}"#).await;
+        assert_eq!(response.status, 200, "{content_type}");
+    }
+}
+
+#[sqlx::test]
 async fn oversized_body_names_the_limit(pool: PgPool) {
     let body = json!({ "email": "x".repeat(16 * 1024), "password": "" });
 
@@ -101,14 +125,35 @@ async fn stalled_body_times_out(pool: PgPool) {
     let request = TestApp::new(pool)
         .post("/auth/login")
         .header("content-type", "application/json");
-    let stalled_body =
-        Body::from_stream(futures_util::stream::pending::<Result<Bytes, Infallible>>());
+    let stalled_body = Body::from_stream(stream::pending::<Result<Bytes, Infallible>>());
 
     tokio::time::pause();
     let response = request.body(stalled_body).await;
     tokio::time::resume();
 
     response.assert_error(408, "request_timeout");
+}
+
+#[sqlx::test]
+async fn stalled_upload_times_out_after_5_minutes(pool: PgPool) {
+    let user = TestApp::new(pool).create_user("Mia").await;
+    let request = user
+        .post("/sessions")
+        .header("content-type", "application/json");
+    // Pauses the clock at the first read of the body, which follows the token's query.
+    let body = stream::once(async {
+        tokio::time::pause();
+        pending::<Result<Bytes, Infallible>>().await
+    });
+
+    let response = request.body(Body::from_stream(body)).await;
+    tokio::time::resume();
+
+    let error = response.assert_error(408, "request_timeout").parse_json();
+    assert_eq!(
+        error["message"],
+        "the request exceeded the timeout of 300 s"
+    );
 }
 
 #[sqlx::test]

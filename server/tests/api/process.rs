@@ -46,6 +46,25 @@ async fn follow_url_has_the_port_that_the_system_chose(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn failed_request_is_logged_with_its_route_and_cause(pool: PgPool) {
+    let server = start_server(&pool, &[]).await;
+    let rider = TestApp::new(pool.clone()).create_user("Mia").await;
+    sqlx::query("DROP TABLE follows CASCADE")
+        .execute(&pool)
+        .await
+        .unwrap();
+
+    let response = rider.connect_to(&[&server]).get("/follows").await;
+
+    response.assert_error(500, "internal_error");
+    let log = server.read_log();
+    let entry = log.lines().find(|line| line.contains("request failed"));
+    let entry = entry.expect(&log);
+    assert!(entry.contains(r#"method=GET route="/follows""#), "{entry}");
+    assert!(entry.contains(r#""follows" does not exist"#), "{entry}");
+}
+
+#[sqlx::test]
 async fn debug_log_has_no_secret_address_or_coordinate(pool: PgPool) {
     let server = start_server(&pool, &[("RUST_LOG", "debug")]).await;
     let rider = TestApp::new(pool).create_user("Mia").await;
