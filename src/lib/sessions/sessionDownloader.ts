@@ -13,7 +13,6 @@ import {
   updatePhoto,
 } from '../photos/photoRepository';
 import type { SqlExecutor } from '../storage/database';
-import type { LocalSession } from './localSession';
 import { getSessionResource, type SessionContext } from './sessionContext';
 import { pickStatistics, toLocalPhoto, toLocalPoint, toLocalSession } from './sessionConversion';
 import type { SessionLibrary } from './sessionLibrary';
@@ -21,11 +20,12 @@ import {
   deleteSession,
   getSession,
   insertSession,
-  listVisibleSessions,
+  listUploadedSummaries,
+  type SessionSummary,
   updateSession,
 } from './sessionRepository';
 import { listTombstones } from './tombstoneRepository';
-import { listRecordedPoints, storePackedTrack } from './trackPointRepository';
+import { hasTrack, storePackedTrack } from './trackPointRepository';
 
 /** The list is fetched whole, so unprompted refreshes are spaced out to save mobile data. */
 const DEFAULT_MAX_AGE_MS = 15 * 60_000;
@@ -33,9 +33,11 @@ const PAGE_SIZE = 200;
 const DETAIL_TIMEOUT_MS = 60_000;
 
 /** The phone's sessions before the list was requested, by ID. */
-type Snapshot = Map<string, LocalSession>;
+type Snapshot = Map<string, SessionSummary>;
 
-const hasSameDetails = (first: LocalSession, second: LocalSession | Session): boolean =>
+type Details = Pick<Session, 'title' | 'sport'>;
+
+const hasSameDetails = (first: Details, second: Details): boolean =>
   first.title === second.title && first.sport === second.sport;
 
 /** Copies the account's uploaded sessions to this phone, where they stay for offline use. */
@@ -147,20 +149,14 @@ export class SessionDownloader {
     const { database, requestQueue } = this.context;
     return database.runTransaction(async (transaction) => {
       const pendingResources = await requestQueue.listPendingResources(ownerId, transaction);
-      const sessions = await listVisibleSessions(transaction, ownerId);
+      const sessions = await listUploadedSummaries(transaction, ownerId);
       return new Map(
         sessions
-          .filter(
-            ({ id, isOnServer }) => isOnServer && !pendingResources.has(getSessionResource(id)),
-          )
+          .filter(({ id }) => !pendingResources.has(getSessionResource(id)))
           .map((session) => [session.id, session]),
       );
     });
   }
-}
-
-async function hasTrack(executor: SqlExecutor, id: string): Promise<boolean> {
-  return (await listRecordedPoints(executor, id)).length > 0;
 }
 
 /** Makes whatever this phone holds of the session ready for another Upload. */
@@ -180,11 +176,15 @@ async function mergeSession(
   snapshot: Snapshot,
 ): Promise<void> {
   const { id, title, sport } = remote;
+  const before = snapshot.get(id);
+  const isUnchanged =
+    before && hasSameDetails(before, remote) && before.photoCount === remote.photoCount;
+  if (isUnchanged) return;
+
   const local = await getSession(executor, id);
   if (!local) return insertSession(executor, toLocalSession(remote, ownerId));
 
   // An edit made since the snapshot is newer than the reply.
-  const before = snapshot.get(id);
   if (!before || !hasSameDetails(before, local)) return;
   if (!hasSameDetails(local, remote)) {
     await updateSession(executor, id, { title, sport, ...pickStatistics(remote) });

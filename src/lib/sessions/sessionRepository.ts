@@ -91,6 +91,22 @@ export function listVisibleSessions(
   ]);
 }
 
+export type SessionSummary = Pick<LocalSession, 'id' | 'title' | 'sport'> & { photoCount: number };
+
+/** The sessions of `ownerId` that the server has acknowledged. Counts only uploaded photos. */
+export function listUploadedSummaries(
+  executor: SqlExecutor,
+  ownerId: string,
+): Promise<SessionSummary[]> {
+  return executor.getAll<SessionSummary>(
+    `SELECT id, title, sport,
+       (SELECT count(*) FROM photos WHERE session_id = sessions.id AND upload_state = 'done')
+         AS photoCount
+     FROM sessions WHERE owner_id = ? AND is_on_server`,
+    [ownerId],
+  );
+}
+
 /** Null also for a recording in progress and for another account's session. */
 export async function getVisibleSession(
   executor: SqlExecutor,

@@ -59,6 +59,16 @@ export async function listUnpackedSessionIds(executor: SqlExecutor): Promise<str
   return rows.map(({ id }) => id);
 }
 
+export async function hasTrack(executor: SqlExecutor, sessionId: string): Promise<boolean> {
+  const rows = await executor.getAll(
+    `SELECT 1 FROM track_points WHERE session_id = ?
+     UNION ALL SELECT 1 FROM packed_tracks WHERE session_id = ?
+     LIMIT 1`,
+    [sessionId, sessionId],
+  );
+  return rows.length > 0;
+}
+
 /** In time order, whether or not the session is trimmed. */
 export async function listRecordedPoints(
   executor: SqlExecutor,
