@@ -138,6 +138,8 @@ defineScene('settings-delete-done', async ({ launchApp, createUser, captureState
   await app.relaunch('/settings');
   await expect(page.getByText('Signed out')).toBeVisible();
   await captureState(page, 'settings-signed-out');
+  await pressButton(page, /^Who sees me live/);
+  await page.getByRole('radio', { name: /^Friends/ }).click();
 
   await pressButton(page, 'Sign out');
   await captureState(page, 'settings-sign-out-rejected');
