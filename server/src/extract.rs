@@ -11,7 +11,6 @@ use axum::{
     http::{HeaderMap, header, request::Parts},
 };
 use http_body_util::LengthLimitError;
-use mime::Mime;
 use serde::de::DeserializeOwned;
 use tokio::task::spawn_blocking;
 
@@ -90,10 +89,10 @@ impl From<PathRejection> for ApiError {
 fn ensure_json_content_type(headers: &HeaderMap) -> ApiResult<()> {
     let is_json = headers
         .get(header::CONTENT_TYPE)
-        .and_then(|value| value.to_str().ok()?.parse::<Mime>().ok())
+        .and_then(|value| value.to_str().ok()?.split(';').next())
+        .map(|media_type| media_type.trim().to_ascii_lowercase())
         .is_some_and(|media_type| {
-            media_type.type_() == mime::APPLICATION
-                && media_type.suffix().unwrap_or(media_type.subtype()) == mime::JSON
+            media_type == "application/json" || media_type.ends_with("+json")
         });
     if !is_json {
         let message = "Content-Type must be application/json";

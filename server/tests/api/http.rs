@@ -98,7 +98,7 @@ async fn every_json_content_type_is_accepted(pool: PgPool) {
 
     for content_type in [
         "Application/JSON",
-        "application/json; charset=utf-8",
+        "application/json ; charset=utf-8",
         "application/merge-patch+json",
     ] {
         let request = user.patch("/me").header("content-type", content_type);
