@@ -92,7 +92,9 @@ fn ensure_json_content_type(headers: &HeaderMap) -> ApiResult<()> {
         .and_then(|value| value.to_str().ok()?.split(';').next())
         .map(|media_type| media_type.trim().to_ascii_lowercase())
         .is_some_and(|media_type| {
-            media_type == "application/json" || media_type.ends_with("+json")
+            media_type
+                .strip_prefix("application/")
+                .is_some_and(|subtype| subtype == "json" || subtype.ends_with("+json"))
         });
     if !is_json {
         let message = "Content-Type must be application/json";

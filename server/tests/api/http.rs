@@ -108,6 +108,18 @@ async fn every_json_content_type_is_accepted(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn json_suffix_is_refused_outside_the_application_type(pool: PgPool) {
+    let request = TestApp::new(pool)
+        .post("/auth/login")
+        .header("content-type", "text/plain+json");
+
+    request
+        .body("{}")
+        .await
+        .assert_error(415, "unsupported_media_type");
+}
+
+#[sqlx::test]
 async fn oversized_body_names_the_limit(pool: PgPool) {
     let body = json!({ "email": "x".repeat(16 * 1024), "password": "" });
 
